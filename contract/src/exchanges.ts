@@ -1,0 +1,78 @@
+import { z } from "zod"
+import {
+  calendarDateSchema,
+  currencySchema,
+  idSchema,
+  moneySchema,
+  timestampSchema,
+} from "./fields"
+import { LIMITS } from "./limits"
+import { personSchema } from "./people"
+import { lineSchema } from "./text"
+
+export const newExchangeSchema = z.object({
+  name: lineSchema(LIMITS.exchangeName, "Enter a name"),
+  budget: moneySchema.refine(
+    (amount) => Number(amount) > 0,
+    "The budget must be more than 0"
+  ),
+  currency: currencySchema,
+  exchangeDate: calendarDateSchema.nullish(),
+})
+export type NewExchange = z.infer<typeof newExchangeSchema>
+
+export const exchangeChangeSchema = newExchangeSchema.partial()
+export type ExchangeChange = z.infer<typeof exchangeChangeSchema>
+
+export const exchangeStateSchema = z.enum(["open", "drawn", "closed"])
+export type ExchangeState = z.infer<typeof exchangeStateSchema>
+
+export const exchangeSummarySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  budget: z.string(),
+  currency: z.string(),
+  exchangeDate: calendarDateSchema.nullable(),
+  state: exchangeStateSchema,
+  drawnAt: timestampSchema.nullable(),
+  organizer: personSchema,
+  isOrganizer: z.boolean(),
+  memberCount: z.int(),
+})
+export type ExchangeSummary = z.infer<typeof exchangeSummarySchema>
+
+export const exchangeSchema = exchangeSummarySchema.extend({
+  /** In the order they joined. */
+  members: z.array(personSchema),
+  /** The caller's own linked list. */
+  linkedListId: idSchema.nullable(),
+})
+export type Exchange = z.infer<typeof exchangeSchema>
+
+/** The giver must not draw the receiver. Both directions take two entries. */
+export const exclusionSchema = z.object({
+  giverId: idSchema,
+  receiverId: idSchema,
+})
+export type Exclusion = z.infer<typeof exclusionSchema>
+
+// Counted first, since Zod checks every entry before an array's length.
+export const exclusionsSchema = z.preprocess(
+  (pairs, context) => {
+    if (Array.isArray(pairs) && pairs.length > LIMITS.exclusions) {
+      context.addIssue(`Use at most ${LIMITS.exclusions} exclusions`)
+    }
+    return pairs
+  },
+  z.array(exclusionSchema, { error: "Send a list of pairs" })
+)
+
+/** Null takes the link away. */
+export const linkedListSchema = z.object({ listId: idSchema.nullable() })
+
+export const assignmentSchema = z.object({
+  receiver: personSchema,
+  /** Null while the receiver has linked no list, and once the exchange is closed. */
+  listId: idSchema.nullable(),
+})
+export type Assignment = z.infer<typeof assignmentSchema>

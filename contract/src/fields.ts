@@ -1,0 +1,41 @@
+import { z } from "zod"
+import { LIMITS } from "./limits"
+import { optionalParagraphsSchema } from "./text"
+
+export const idSchema = z.guid({ error: "Not a valid id" }).toLowerCase()
+
+export const timestampSchema = z.iso.datetime({ offset: true })
+
+export const calendarDateSchema = z.iso
+  .date({ error: "Enter a date as YYYY-MM-DD" })
+  .refine((date) => date >= "1900", "Enter a date after 1900")
+
+export const currencySchema = z
+  .string({ error: "Choose a currency" })
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, "Use a three-letter currency code, such as EUR")
+
+const NOT_AN_AMOUNT = "Enter an amount with up to two decimals, such as 12.34"
+
+export const moneySchema = z
+  .string({ error: NOT_AN_AMOUNT })
+  .trim()
+  .refine((amount) => !amount.startsWith("-"), {
+    error: "The amount cannot be negative",
+    abort: true,
+  })
+  .regex(/^\d{1,15}(\.\d{1,2})?$/, { error: NOT_AN_AMOUNT, abort: true })
+  .refine(
+    (amount) => Number(amount) <= LIMITS.price,
+    `The amount cannot be more than ${LIMITS.price}`
+  )
+
+const NOT_A_QUANTITY = `Choose a quantity from 1 to ${LIMITS.quantity}`
+
+export const quantitySchema = z
+  .int({ error: NOT_A_QUANTITY })
+  .min(1, NOT_A_QUANTITY)
+  .max(LIMITS.quantity, NOT_A_QUANTITY)
+
+export const noteSchema = optionalParagraphsSchema(LIMITS.note)

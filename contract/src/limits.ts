@@ -1,0 +1,39 @@
+const MEGABYTE = 1024 * 1024
+
+/** Lengths count Unicode code points, as PostgreSQL's char_length does. */
+export const LIMITS = {
+  displayName: 40,
+  listTitle: 80,
+  itemTitle: 120,
+  exchangeName: 80,
+  note: 1000,
+  message: 1000,
+  url: 2000,
+  price: 100_000,
+  quantity: 20,
+
+  listsPerOwner: 200,
+  /** Counted per author, so suggestions never use up the owner's share. */
+  itemsPerAuthor: 1000,
+  membersPerList: 2000,
+  invitesPerTarget: 50,
+  exchangesPerOrganizer: 100,
+  membersPerExchange: 1000,
+  membersForDraw: 3,
+  exclusions: 150_000,
+
+  messagePage: 50,
+  history: 50,
+  inbox: 100,
+
+  bodyBytes: MEGABYTE / 8,
+  exclusionBytes: 16 * MEGABYTE,
+  imageBytes: 20 * MEGABYTE,
+  imagePixels: 52_000_000,
+  /** The longer side of a stored image. */
+  imageSide: 1280,
+
+  frameBytes: 1024,
+  socketsPerAccount: 20,
+  subscriptionsPerSocket: 100,
+} as const
