@@ -1,0 +1,48 @@
+-- Connections idle as wishlist_session, which may touch no table, so code that
+-- forgets to name its caller fails instead of seeing everything. act_as()
+-- switches one transaction to wishlist_caller, which the policies bind.
+do $$
+declare
+  role_name text;
+begin
+  foreach role_name in array array['wishlist_session', 'wishlist_caller'] loop
+    -- Roles belong to the whole cluster, so another database may have made them.
+    if to_regrole(role_name) is null then
+      begin
+        execute format('create role %I nologin noinherit', role_name);
+      exception when duplicate_object or unique_violation then null;
+      end;
+    end if;
+    begin
+      execute format('set local role %I', role_name);
+      reset role;
+    exception when insufficient_privilege then
+      execute format('grant %I to current_user', role_name);
+    end;
+  end loop;
+end $$;
+
+alter default privileges revoke execute on functions from public;
+grant usage on schema public to wishlist_session, wishlist_caller;
+
+-- The caller's profile id, or null, which no policy matches.
+create function me() returns uuid stable
+return nullif(current_setting('wishlist.caller', true), '')::uuid;
+
+create function become(profile uuid) returns boolean
+return set_config('wishlist.caller', profile::text, true) is not null
+  and set_config('role', 'wishlist_caller', true) is not null;
+
+-- Ends the request with one of the API's error codes.
+create function refuse(code text) returns void language plpgsql as $$
+begin
+  raise exception using errcode = 'WL000', message = code;
+end $$;
+
+-- Held by whatever checks a list's state and then writes. It is advisory, so
+-- that a giver's write leaves no lock on a row of the owner's.
+create function lock_list(list uuid) returns void
+return pg_advisory_xact_lock(hashtextextended(list::text, 0));
+
+grant execute on function me, become, refuse to wishlist_session, wishlist_caller;
+grant execute on function lock_list to wishlist_caller;

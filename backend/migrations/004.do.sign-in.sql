@@ -1,0 +1,115 @@
+create function session_lifetime() returns interval immutable return interval '550 days';
+
+-- Using a session renews it, at most once a day so that reads stay reads.
+create function session_profile(the_hash text) returns uuid
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  profile uuid;
+  expiry timestamptz;
+begin
+  select profile_id, expires_at into profile, expiry
+  from sessions where token_hash = the_hash and expires_at > now();
+  if not found then
+    perform refuse('signed_out');
+  end if;
+  if expiry < now() + session_lifetime() - interval '1 day' then
+    update sessions set expires_at = now() + session_lifetime() where token_hash = the_hash;
+  end if;
+  return profile;
+end $$;
+
+-- Runs the rest of the transaction as the token's holder.
+create function act_as(token_hash text) returns uuid language plpgsql as $$
+declare
+  profile uuid := session_profile(token_hash);
+begin
+  return case when become(profile) then profile end;
+end $$;
+
+create function profile_for_email(address text) returns uuid language sql as $$
+  insert into profiles (email) values (address) on conflict (email) do nothing;
+  select id from profiles where email = address;
+$$;
+
+create function open_session(profile uuid, the_hash text) returns void language sql as $$
+  insert into sessions (profile_id, token_hash, expires_at)
+  values (profile, the_hash, now() + session_lifetime());
+$$;
+
+create function hash_of(secret text) returns text stable
+return encode(sha256(convert_to(secret, 'utf8')), 'hex');
+
+create function store_sign_in_code(address text, the_hash text) returns void
+language sql security definer set search_path = public, pg_temp as $$
+  insert into sign_in_codes (email_hash, code_hash) values (hash_of(address), the_hash);
+$$;
+
+-- A guess counts against every live code of the address. A wrong one returns
+-- false, since an error would roll the count back.
+create function redeem_sign_in_code(address text, guess_hash text, token_hash text)
+returns boolean language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  matched uuid;
+begin
+  with tried as (
+    update sign_in_codes set guesses = guesses + 1
+    where email_hash = hash_of(address) and expires_at > now() and guesses < 5
+    returning id, code_hash
+  )
+  select id into matched from tried where code_hash = guess_hash;
+  if not found then
+    return false;
+  end if;
+  delete from sign_in_codes where id = matched;
+  perform open_session(profile_for_email(address), token_hash);
+  return true;
+end $$;
+
+create function store_nonce(the_hash text) returns void
+language sql security definer set search_path = public, pg_temp as $$
+  insert into sign_in_nonces (nonce_hash) values (the_hash);
+$$;
+
+-- verified_email is null unless the provider vouches for the address.
+create function redeem_identity(
+  the_nonce text, the_issuer text, the_subject text, verified_email text, token_hash text
+) returns void language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  profile uuid;
+begin
+  delete from sign_in_nonces where nonce_hash = the_nonce and expires_at > now();
+  if not found then
+    perform refuse('provider_refused');
+  end if;
+  select profile_id into profile from identities where issuer = the_issuer and subject = the_subject;
+  if not found then
+    if verified_email is null then
+      perform refuse('email_unverified');
+    end if;
+    profile := profile_for_email(verified_email);
+    insert into identities values (the_issuer, the_subject, profile) on conflict do nothing;
+  end if;
+  perform open_session(profile, token_hash);
+end $$;
+
+-- Counts tries in a fixed window, for all server processes. A negative step gives one back.
+create function count_try(the_key text, step int, seconds int) returns int
+language sql security definer set search_path = public, pg_temp as $$
+  insert into throttles as t values (the_key, greatest(step, 0), now() + make_interval(secs => seconds))
+  on conflict (key_hash) do update set
+    hits = case when t.expires_at > now() then t.hits + step else excluded.hits end,
+    expires_at = case when t.expires_at > now() then t.expires_at else excluded.expires_at end
+  returning hits;
+$$;
+
+create function sweep_expired() returns void
+language sql security definer set search_path = public, pg_temp as $$
+  delete from sessions where expires_at < now();
+  delete from sign_in_codes where expires_at < now();
+  delete from sign_in_nonces where expires_at < now();
+  delete from throttles where expires_at < now();
+  delete from invites where expires_at < now();
+$$;
+
+grant execute on function session_profile, act_as, store_sign_in_code, redeem_sign_in_code,
+  store_nonce, redeem_identity, count_try, sweep_expired to wishlist_session;

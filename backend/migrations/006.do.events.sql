@@ -1,0 +1,35 @@
+-- Tells every server process that something changed, by ids alone. Anyone may
+-- listen, so who hears of it is decided in deliveries().
+-- scope is the list, exchange or inbox that sockets subscribe to.
+create function announce(
+  type text, scope uuid, subject uuid default null,
+  is_hidden boolean default false, only_for uuid default null
+) returns void
+return pg_notify('wishlist', json_build_object(
+  'type', type, 'scope', scope, 'subject', subject, 'isHidden', is_hidden, 'onlyFor', only_for
+)::text);
+
+-- A trigger's arguments: the event's type, then the columns of its scope and subject.
+create function announce_row() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  changed jsonb := to_jsonb(coalesce(new, old));
+begin
+  perform announce(tg_argv[0], (changed ->> tg_argv[1])::uuid, (changed ->> tg_argv[2])::uuid);
+  return null;
+end $$;
+
+create trigger announce after update or delete on lists
+  for each row execute function announce_row('list.changed', 'id');
+create trigger announce_join after insert on list_members
+  for each row execute function announce_row('member.joined', 'list_id');
+create trigger announce after update or delete on list_members
+  for each row execute function announce_row('list.changed', 'list_id');
+create trigger announce after update or delete on exchanges
+  for each row execute function announce_row('exchange.changed', 'id');
+create trigger announce after insert or update or delete on exchange_members
+  for each row execute function announce_row('exchange.changed', 'exchange_id');
+create trigger announce after insert or update of id on notifications
+  for each row execute function announce_row('notification.added', 'profile_id', 'id');
+create trigger announce after delete on sessions
+  for each row execute function announce_row('session.ended', 'id');
