@@ -1,0 +1,90 @@
+import closeWithGrace from "close-with-grace"
+import { SetupError } from "../../domain/setup-error"
+import {
+  restoreBackup,
+  writeBackup,
+} from "../../infrastructure/database/backup"
+import type { Engine } from "../../infrastructure/database/engine"
+import { migrate } from "../../infrastructure/database/migrate"
+import { openEngine } from "../../infrastructure/database/open"
+import { createLogger } from "../../infrastructure/logger"
+import { startServer, type Server } from "../../server"
+import type { Settings } from "../../settings"
+import { seedDemo } from "./demo"
+
+export type Command = {
+  /** The name of its one argument, if it takes one. */
+  argument?: string
+  summary: string
+  run(settings: Settings, argument: string): Promise<void>
+}
+
+function keepServing(server: Server): void {
+  closeWithGrace({ delay: 10_000, logger: false }, async ({ err }) => {
+    if (err) server.app.log.fatal({ err }, "shutting down after a fault")
+    await server.close()
+  })
+  console.log(`Gift Wishlist is ready at ${server.services.publicUrl}`)
+}
+
+async function withEngine(
+  settings: Settings,
+  file: string,
+  work: (engine: Engine) => Promise<void>
+): Promise<void> {
+  const engine = await openEngine(settings.storage, createLogger("warn"))
+  try {
+    await work(engine)
+  } catch (error) {
+    if (error instanceof SetupError) throw error
+    throw new SetupError(
+      `Nothing was changed, since ${file} could not be used: ${(error as Error).message}`
+    )
+  } finally {
+    await engine.close()
+  }
+}
+
+export const COMMANDS: Record<string, Command> = {
+  serve: {
+    summary: "Run the server and the web app (the default)",
+    async run(settings) {
+      keepServing(await startServer(settings))
+      if (!settings.smtp)
+        console.log("SMTP_URL is not set, so sign-in codes are printed here.")
+    },
+  },
+  demo: {
+    summary: "Run with a throwaway sample family",
+    async run(settings) {
+      const server = await startServer({
+        ...settings,
+        storage: { kind: "memory" },
+        smtp: undefined,
+        logLevel: "warn",
+      })
+      const guide = await seedDemo(server.services)
+      keepServing(server)
+      console.log(guide)
+    },
+  },
+  backup: {
+    argument: "file",
+    summary: "Write all data, images included, to a new file",
+    async run(settings, file) {
+      await withEngine(settings, file, async ({ pool }) => {
+        await migrate(pool)
+        await writeBackup(pool, file)
+      })
+      console.log(`Wrote ${file}`)
+    },
+  },
+  restore: {
+    argument: "file",
+    summary: "Load a backup into an empty database",
+    async run(settings, file) {
+      await withEngine(settings, file, ({ pool }) => restoreBackup(pool, file))
+      console.log(`Restored ${file}`)
+    },
+  },
+}

@@ -1,0 +1,73 @@
+import type { FastifyInstance } from "fastify"
+import type { Database } from "../application/ports"
+import { Refusal } from "../domain/refusal"
+import { hashSecret } from "../domain/secrets"
+import { tokenOf } from "./register-route"
+import type { Hub } from "./socket/hub"
+
+/** Logs the route's pattern, since an address can hold an invite code or an id. */
+export function logRequests(app: FastifyInstance): void {
+  app.addHook("onResponse", (request, reply, done) => {
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      },
+      "request"
+    )
+    done()
+  })
+}
+
+export function serveHealth(app: FastifyInstance, database: Database): void {
+  app.get(
+    "/healthz",
+    { config: { rateLimit: false } },
+    async (_request, reply) => {
+      await database.call("me")
+      return reply.header("cache-control", "no-store").send({ status: "ok" })
+    }
+  )
+}
+
+/** Not by route: on a family's server, a count of reservations would be a spoiler. */
+export async function serveMetrics(
+  app: FastifyInstance,
+  hub: Hub,
+  token: string
+): Promise<void> {
+  const { collectDefaultMetrics, Gauge, Histogram, Registry } =
+    await import("prom-client")
+  const register = new Registry()
+  collectDefaultMetrics({ register })
+  const durations = new Histogram({
+    name: "http_request_duration_seconds",
+    help: "Time to answer a request",
+    labelNames: ["outcome"],
+    registers: [register],
+  })
+  const sockets = new Gauge({
+    name: "open_sockets",
+    help: "Signed-in sockets",
+    registers: [register],
+  })
+
+  app.addHook("onResponse", (_request, reply, done) => {
+    durations.observe(
+      { outcome: reply.statusCode < 500 ? "answered" : "failed" },
+      reply.elapsedTime / 1000
+    )
+    done()
+  })
+  app.get("/metrics", async (request, reply) => {
+    if (hashSecret(tokenOf(request) ?? "") !== hashSecret(token))
+      throw new Refusal("not_found")
+    sockets.set(hub.size)
+    return reply
+      .header("cache-control", "no-store")
+      .type(register.contentType)
+      .send(await register.metrics())
+  })
+}

@@ -1,0 +1,61 @@
+import { idSchema } from "@wishlist/contract"
+import type { FastifyReply, HTTPMethods } from "fastify"
+import { z } from "zod"
+import type { JsonText } from "../application/json-text"
+import type { Caller, Services, Tables } from "../application/ports"
+
+export type Context<Params, Query, Body> = {
+  services: Services
+  /** Throws when read on an open route without a token. */
+  caller: Caller
+  token: string | undefined
+  /** The client's network address. */
+  client: string
+  params: Params
+  query: Query
+  body: Body
+  reply: FastifyReply
+}
+
+export type Route<
+  Params = unknown,
+  Query = unknown,
+  Body = unknown,
+  Reply = unknown,
+> = {
+  method: HTTPMethods
+  url: string
+  summary: string
+  /** Works without a token. */
+  isOpen?: boolean
+  params?: z.ZodType<Params>
+  query?: z.ZodType<Query>
+  body?: z.ZodType<Body>
+  reply?: z.ZodType<Reply>
+  /** By default 200 with a reply and 204 without. The first is the usual one. */
+  statuses?: number[]
+  /** Where the body or the reply is not JSON. */
+  consumes?: "image" | "form"
+  produces?: "image/webp"
+  /** For a body above the usual limit, which is read only once `guard` has passed. */
+  bodyLimit?: number
+  /** Its refusal comes before any complaint about the input. */
+  guard?(tables: Tables, params: Params): Promise<unknown>
+  handle(
+    context: Context<Params, Query, Body>
+  ): Promise<NoInfer<Reply | JsonText<Reply>>>
+}
+
+/** Ties a handler's types to its schemas. */
+export function route<Params, Query, Body, Reply = void>(
+  definition: Route<Params, Query, Body, Reply>
+): Route {
+  return definition
+}
+
+export function statusesOf({ statuses, reply }: Route): number[] {
+  return statuses ?? [reply ? 200 : 204]
+}
+
+export const byId = z.object({ id: idSchema })
+export const byMember = z.object({ id: idSchema, profileId: idSchema })

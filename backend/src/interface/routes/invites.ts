@@ -1,0 +1,80 @@
+import {
+  invitePreviewSchema,
+  inviteSchema,
+  inviteTargetSchema,
+  newInviteSchema,
+} from "@wishlist/contract"
+import { z } from "zod"
+import {
+  acceptInvite,
+  createInvite,
+  findJoinedTarget,
+  listInvites,
+  previewInvite,
+  revokeInvite,
+} from "../../application/invites"
+import { route, type Route } from "../route"
+
+const byCode = z.object({ code: z.string() })
+
+export const inviteRoutes: Route[] = [
+  route({
+    method: "GET",
+    url: "/invites",
+    summary: "List the live invites to your list or exchange",
+    query: inviteTargetSchema,
+    reply: z.array(inviteSchema),
+    handle: ({ services, caller, query }) =>
+      listInvites(services, caller, query),
+  }),
+  route({
+    method: "POST",
+    url: "/invites",
+    summary: "Create an invite to your list or exchange",
+    body: newInviteSchema,
+    reply: inviteSchema,
+    statuses: [201],
+    handle: ({ services, caller, body }) =>
+      createInvite(services, caller, body),
+  }),
+  route({
+    method: "GET",
+    url: "/invites/:code",
+    summary: "Preview an invite",
+    isOpen: true,
+    params: byCode,
+    reply: invitePreviewSchema,
+    handle: ({ services, token, client, params }) =>
+      previewInvite(
+        services,
+        { caller: token ? services.database.as(token) : null, client },
+        params.code
+      ),
+  }),
+  route({
+    method: "GET",
+    url: "/invites/:code/target",
+    summary:
+      "Get an invite's list or exchange if you are already in it, or else null",
+    params: byCode,
+    reply: inviteTargetSchema.nullable(),
+    handle: ({ services, caller, params }) =>
+      findJoinedTarget(services, caller, params.code),
+  }),
+  route({
+    method: "POST",
+    url: "/invites/:code/join",
+    summary: "Join with an invite",
+    params: byCode,
+    reply: inviteTargetSchema,
+    handle: ({ services, caller, params }) =>
+      acceptInvite(services, caller, params.code),
+  }),
+  route({
+    method: "DELETE",
+    url: "/invites/:code",
+    summary: "Revoke an invite",
+    params: byCode,
+    handle: ({ caller, params }) => revokeInvite(caller, params.code),
+  }),
+]

@@ -1,0 +1,103 @@
+import {
+  itemChangeSchema,
+  itemDetailSchema,
+  LIMITS,
+  newItemSchema,
+} from "@wishlist/contract"
+import { z } from "zod"
+import { requireAuthor } from "../../application/access"
+import { readImage, setImage } from "../../application/images"
+import {
+  addItem,
+  changeItem,
+  openItem,
+  removeItem,
+} from "../../application/items"
+import type { StoredImage } from "../../application/ports"
+import { byId, route, type Route } from "../route"
+
+function imageRoute(url: string, size: keyof StoredImage): Route {
+  return route({
+    method: "GET",
+    url,
+    summary: `Get an item's ${size}`,
+    params: byId,
+    produces: "image/webp",
+    reply: z.custom<Buffer>(),
+    async handle({ caller, params, reply }) {
+      const bytes = await readImage(caller, params.id, size)
+      reply
+        .type("image/webp")
+        .headers({
+          "cache-control": "private, max-age=604800",
+          vary: "authorization",
+        })
+      return bytes
+    },
+  })
+}
+
+export const itemRoutes: Route[] = [
+  route({
+    method: "POST",
+    url: "/items",
+    summary: "Add a wish or, as a giver, a suggestion",
+    body: newItemSchema,
+    reply: itemDetailSchema,
+    statuses: [201],
+    handle: ({ caller, body }) => addItem(caller, body),
+  }),
+  route({
+    method: "GET",
+    url: "/items/:id",
+    summary: "Get an item",
+    params: byId,
+    reply: itemDetailSchema,
+    handle: ({ caller, params }) => openItem(caller, params.id),
+  }),
+  route({
+    method: "PATCH",
+    url: "/items/:id",
+    summary: "Change an item that you added",
+    params: byId,
+    body: itemChangeSchema,
+    reply: itemDetailSchema,
+    guard: (tables, { id }) => requireAuthor(tables, id),
+    handle: ({ caller, params, body }) => changeItem(caller, params.id, body),
+  }),
+  route({
+    method: "DELETE",
+    url: "/items/:id",
+    summary: "Remove an item that you added",
+    params: byId,
+    handle: ({ caller, params }) => removeItem(caller, params.id),
+  }),
+  route({
+    method: "PUT",
+    url: "/items/:id/image",
+    summary: "Set an item's image",
+    params: byId,
+    consumes: "image",
+    bodyLimit: LIMITS.imageBytes,
+    reply: itemDetailSchema,
+    guard: (tables, { id }) => requireAuthor(tables, id),
+    handle: async ({ services, caller, params, body }) =>
+      setImage(
+        caller,
+        params.id,
+        await services.prepareImage(
+          (body as Buffer | undefined) ?? Buffer.alloc(0)
+        )
+      ),
+  }),
+  route({
+    method: "DELETE",
+    url: "/items/:id/image",
+    summary: "Take an item's image away",
+    params: byId,
+    reply: itemDetailSchema,
+    handle: ({ caller, params }) => setImage(caller, params.id, null),
+  }),
+  imageRoute("/images/:id", "image"),
+  imageRoute("/images/:id/thumbnail", "thumbnail"),
+]

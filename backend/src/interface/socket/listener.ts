@@ -1,0 +1,26 @@
+import type { ServerFrame } from "@wishlist/contract"
+import type { WebSocket } from "ws"
+
+const MAX_UNREAD_BYTES = 1024 * 1024
+
+/** A signed-in socket. */
+export class Listener {
+  /** Each subscribed topic, with the scope whose events it carries. */
+  readonly topics = new Map<string, string>()
+
+  constructor(
+    readonly socket: WebSocket,
+    readonly sessionId: string,
+    readonly profileId: string
+  ) {}
+
+  send(frame: ServerFrame): void {
+    this.sendEncoded(Buffer.from(JSON.stringify(frame)))
+  }
+
+  /** A client that stops reading is dropped, instead of filling the server's memory. */
+  sendEncoded(frame: Buffer): void {
+    if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate()
+    else this.socket.send(frame, { binary: false })
+  }
+}
