@@ -1,0 +1,77 @@
+import { fileURLToPath } from "node:url"
+import { test as base, expect } from "@playwright/test"
+import { startOpenServer } from "../../backend/src/__tests__/support/open-server"
+
+export * from "../../backend/src/__tests__/support/client"
+export { expect }
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: "en-GB", timezoneId: "Europe/London" }
+
+export function startWebServer(env) {
+  return startOpenServer({ env, webDir: fileURLToPath(new URL("../../dist/web", import.meta.url)) })
+}
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
+    async ({}, provide) => {
+      const server = await startWebServer()
+      await provide(server)
+      await server.close()
+    },
+    { scope: "worker" },
+  ],
+
+  /** Opens a path in a browser context of its own, signed in as `person` if there is one. */
+  async visit({ browser, server }, provide) {
+    const contexts = []
+    const faults = []
+    await provide(async (person, path = "/", { origin = server.url, prepare, ...options } = {}) => {
+      const session = person && [{ name: "session", value: JSON.stringify({ token: person.token, profileId: person.id }) }]
+      const context = await browser.newContext({
+        ...PHONE,
+        baseURL: origin,
+        storageState: { cookies: [], origins: session ? [{ origin, localStorage: session }] : [] },
+        ...options,
+      })
+      contexts.push(context)
+      const page = await context.newPage()
+      page.on("pageerror", (error) => faults.push(error.message))
+      page.on("console", (line) => /Content Security Policy/.test(line.text()) && faults.push(line.text()))
+      await prepare?.(page)
+      await page.goto(path)
+      return page
+    })
+    for (const context of contexts) await context.close()
+    expect(faults).toEqual([])
+  },
+})
+
+export const button = (scope, name) => scope.getByRole("button", { name, exact: true })
+export const field = (page, name) => page.getByRole("textbox", { name, exact: true })
+export const text = (scope, words) => scope.getByText(words).filter({ visible: true })
+export const heading = (page, name) => page.getByRole("heading", { name, exact: true })
+export const tab = (page, name) => page.getByRole("tab", { name })
+export const toast = (page, words) => page.getByRole("alert").filter({ hasText: words })
+export const rows = (page) => page.getByTestId("item").filter({ visible: true })
+export const row = (page, title) => rows(page).filter({ has: page.getByText(title, { exact: true }) })
+export const openRow = (page, title) => row(page, title).getByRole("button").first().click()
+
+/** Presses a button of the open bottom sheet. */
+export function choose(page, name) {
+  return button(page.getByRole("dialog"), name).click()
+}
+
+export async function signInByMail(page, server, email) {
+  await field(page, "E-mail").fill(email)
+  await button(page, "Send me a code").click()
+  await expect(field(page, "Code")).toBeVisible()
+  await field(page, "Code").fill(server.codeFor(email))
+  await button(page, "Sign in").click()
+}
+
+export async function pickFile(page, buttonName, name, mimeType, buffer) {
+  const chooser = page.waitForEvent("filechooser")
+  await button(page, buttonName).click()
+  await (await chooser).setFiles({ name, mimeType, buffer })
+}

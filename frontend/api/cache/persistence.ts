@@ -1,0 +1,51 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  removeOldestQuery,
+} from "@tanstack/react-query-persist-client"
+import { queryClient } from "./query-client"
+
+/** Raise it when a cached reply changes shape. The old cache is then dropped. */
+const CACHE_VERSION = "1"
+// Android cannot read back a value of over 2 MB.
+const MAX_CHARACTERS = 1_500_000
+
+/** Restores one account's cache and keeps it stored. Returns a function that stops that. */
+export async function persistCache(profileId: string): Promise<() => void> {
+  let isStopped = false
+  const persister = createAsyncStoragePersister({
+    key: `cache.${profileId}`,
+    retry: removeOldestQuery,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      async setItem(key, value) {
+        if (value.length > MAX_CHARACTERS)
+          throw new Error("The cache is too large")
+        // Saves are throttled, so one may come after the wipe.
+        if (!isStopped) await AsyncStorage.setItem(key, value)
+      },
+    },
+  })
+  const options = { queryClient, persister, buster: CACHE_VERSION }
+
+  // An unreadable cache is removed by the persister, and costs only a refetch.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
+    () => {}
+  )
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      // By default, data would be dropped once a refetch of it had failed.
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && !meta?.isPassing,
+      shouldDehydrateMutation: () => false,
+    },
+  })
+  return () => {
+    isStopped = true
+    unsubscribe()
+  }
+}

@@ -1,0 +1,4 @@
+/** The server's reply to a sign-out clears the browser's cache. */
+export async function wipeTraces(): Promise<void> {
+  window.history.replaceState(null, "", "/")
+}

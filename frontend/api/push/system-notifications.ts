@@ -1,0 +1,42 @@
+import * as Notifications from "expo-notifications"
+
+const CHANNEL = "inbox"
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+})
+
+/** Asks only if the person has never answered. */
+export async function askToNotify(): Promise<void> {
+  // Android shows its question only once a channel exists. On iOS this does nothing.
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: "Inbox",
+    importance: Notifications.AndroidImportance.DEFAULT,
+  })
+  const { status } = await Notifications.getPermissionsAsync()
+  if (status === Notifications.PermissionStatus.UNDETERMINED)
+    await Notifications.requestPermissionsAsync()
+}
+
+export async function showSystemNotification(
+  id: string,
+  content: { title: string; body: string }
+): Promise<void> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content,
+    trigger: { channelId: CHANNEL },
+  })
+}
+
+export function onSystemNotificationTap(handler: (id: string) => void): void {
+  Notifications.addNotificationResponseReceivedListener(({ notification }) =>
+    handler(notification.request.identifier)
+  )
+}

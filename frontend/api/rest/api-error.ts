@@ -1,0 +1,40 @@
+import { ERRORS, type ErrorCode } from "@wishlist/contract"
+
+/** Failures that the app finds out for itself. */
+const LOCAL = {
+  offline: "You’re offline. Connect to make changes.",
+  unreachable:
+    "The server could not be reached. Check your connection and try again.",
+  timeout: "The server took too long to answer. Try again.",
+}
+
+type Code = ErrorCode | keyof typeof LOCAL
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: Code,
+    message: string,
+    readonly fields: Record<string, string> = {}
+  ) {
+    super(message)
+  }
+
+  static of(code: Code): ApiError {
+    return new ApiError(
+      code,
+      code in LOCAL
+        ? LOCAL[code as keyof typeof LOCAL]
+        : ERRORS[code as ErrorCode][1]
+    )
+  }
+}
+
+export function hasCode(error: unknown, ...codes: Code[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code)
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof ApiError
+    ? error.message
+    : "That did not work. Try again."
+}

@@ -1,0 +1,70 @@
+import type { ExpoConfig } from "expo/config"
+
+const isDev = process.env.APP_VARIANT === "development"
+const appId = `${process.env.APP_ID ?? "example.giftwishlist"}${isDev ? ".dev" : ""}`
+
+// With an https server, its invite links open the installed app.
+const serverUrl = process.env.EXPO_PUBLIC_API_URL
+const linkHost = serverUrl?.startsWith("https:")
+  ? new URL(serverUrl).host
+  : undefined
+
+const config: ExpoConfig = {
+  name: isDev ? "Gift Wishlist (Dev)" : "Gift Wishlist",
+  slug: "group-gift-wishlist",
+  version: "0.1.0",
+  scheme: isDev ? "giftwishlist-dev" : "giftwishlist",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+  },
+  android: {
+    package: appId,
+    // A backup would carry a giver's cached lists to another device.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#0A62C7",
+    },
+    intentFilters: linkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: [{ scheme: "https", host: linkHost, pathPrefix: "/join/" }],
+          },
+        ]
+      : undefined,
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  plugins: [
+    "expo-font",
+    "expo-localization",
+    "expo-notifications",
+    "expo-secure-store",
+    "expo-web-browser",
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Choose a photo to show with a gift.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/logo.png",
+        imageWidth: 96,
+        backgroundColor: "#F6F8FB",
+        dark: { backgroundColor: "#0B1015" },
+      },
+    ],
+  ],
+}
+
+export default config

@@ -1,0 +1,66 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs"
+import type { ReactElement } from "react"
+import { enableScreens } from "react-native-screens"
+import { Icon, type IconName } from "@/components/Icon"
+import { TabBar } from "@/components/TabBar"
+import { useInbox, usePushHandling } from "@/hooks/useInbox"
+import { ExchangesScreen } from "./exchanges/ExchangesScreen"
+import { InboxScreen } from "./inbox/InboxScreen"
+import { ListsScreen } from "./lists/ListsScreen"
+import { ToBuyScreen } from "./lists/ToBuyScreen"
+import type { TabRoutes } from "./routes"
+import { SettingsScreen } from "./settings/SettingsScreen"
+
+// On the web too, where the tabs behind the open one would otherwise take keyboard focus.
+enableScreens()
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+function tab(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color, size }) => (
+      <Icon name={icon} color={color} size={size} />
+    ),
+  }
+}
+
+export function Tabs(): ReactElement {
+  usePushHandling()
+  const unread = useInbox().data?.filter((entry) => !entry.isRead).length
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen
+        name="Lists"
+        component={ListsScreen}
+        options={tab("Lists", "gift-outline")}
+      />
+      <Tab.Screen
+        name="ToBuy"
+        component={ToBuyScreen}
+        options={tab("To buy", "basket-outline")}
+      />
+      <Tab.Screen
+        name="Exchanges"
+        component={ExchangesScreen}
+        options={tab("Exchanges", "account-switch-outline")}
+      />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ ...tab("Inbox", "bell-outline"), tabBarBadge: unread }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab("Settings", "cog-outline")}
+      />
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native"
+import type { Exchange } from "@wishlist/contract"
+import type { ReactElement } from "react"
+import { Block } from "@/components/Block"
+import { Button } from "@/components/Button"
+import { Loaded } from "@/components/Loaded"
+import { Words } from "@/components/Words"
+import { useAssignment } from "@/hooks/useExchanges"
+
+type AssignmentPanelProps = { exchange: Exchange; onNudge(): void }
+
+export function AssignmentPanel({
+  exchange,
+  onNudge,
+}: AssignmentPanelProps): ReactElement {
+  const navigation = useNavigation()
+
+  function nextStep(
+    receiverId: string | null,
+    listId: string | null
+  ): ReactElement {
+    if (exchange.state === "closed")
+      return (
+        <Words color="muted">
+          This exchange is closed. What you reserved is still under To buy.
+        </Words>
+      )
+    if (!receiverId)
+      return (
+        <Words color="muted">
+          They deleted their account. The organizer can reset the draw.
+        </Words>
+      )
+    if (listId)
+      return (
+        <Button
+          label="Open their list"
+          icon="gift-outline"
+          onPress={() => navigation.navigate("List", { id: listId })}
+        />
+      )
+    return (
+      <>
+        <Words color="muted">
+          No list yet. A nudge asks them for one, without your name.
+        </Words>
+        <Button
+          label="Nudge them"
+          icon="bell-outline"
+          look="tonal"
+          onPress={onNudge}
+        />
+      </>
+    )
+  }
+
+  return (
+    <Loaded query={useAssignment(exchange)}>
+      {({ receiver, listId }) => (
+        <Block>
+          <Words kind="display" level={2}>
+            You give to: {receiver.displayName}
+          </Words>
+          {nextStep(receiver.id, listId)}
+        </Block>
+      )}
+    </Loaded>
+  )
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from "react"
+import { Block } from "@/components/Block"
+import { Button } from "@/components/Button"
+import { Problem } from "@/components/Problem"
+import { Scroll } from "@/components/Scroll"
+import { StackScreen } from "@/components/StackScreen"
+import { TextField } from "@/components/TextField"
+import { useCodeEntry } from "@/hooks/useJoin"
+import type { ScreenFor } from "../routes"
+import { Invitation } from "./Invitation"
+
+export function JoinScreen({
+  route,
+  navigation,
+}: ScreenFor<"Join">): ReactElement {
+  const [typedCode, setTypedCode] = useState<string>()
+  const editor = useCodeEntry(setTypedCode)
+  const code = route.params?.code ?? typedCode
+
+  return (
+    <StackScreen title="Join">
+      {code ? (
+        <Invitation
+          key={code}
+          code={code}
+          onJoined={({ targetType, targetId }) =>
+            navigation.replace(targetType === "list" ? "List" : "Exchange", {
+              id: targetId,
+            })
+          }
+          onDeclined={navigation.goBack}
+        />
+      ) : (
+        <Scroll>
+          <Block>
+            <TextField
+              autoFocus
+              editor={editor}
+              name="code"
+              label="Invite code"
+              hint="You can also paste the link, or the whole message."
+              placeholder="ABCD-EFGH"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <Problem message={editor.failure} />
+            <Button
+              label="Continue"
+              isBusy={editor.isSaving}
+              onPress={editor.submit}
+            />
+          </Block>
+        </Scroll>
+      )}
+    </StackScreen>
+  )
+}

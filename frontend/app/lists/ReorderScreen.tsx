@@ -1,0 +1,39 @@
+import type { ListDetail } from "@wishlist/contract"
+import type { ReactElement } from "react"
+import { Button } from "@/components/Button"
+import { Loaded } from "@/components/Loaded"
+import { SortableWishes } from "@/components/SortableWishes"
+import { StackScreen } from "@/components/StackScreen"
+import { useKnownList } from "@/hooks/useLists"
+import { showMenu } from "@/hooks/useOverlays"
+import { useReorder } from "@/hooks/useReorder"
+import type { ScreenFor } from "../routes"
+
+function Wishes({ list }: { list: ListDetail }): ReactElement {
+  const { move, movesFor } = useReorder(list)
+  return (
+    <SortableWishes
+      items={list.items}
+      onMove={move}
+      onMenu={(item) => showMenu(item.title, movesFor(item))}
+    />
+  )
+}
+
+/** A screen of its own, since dragging needs every row drawn and the list draws only those in view. */
+export function ReorderScreen({
+  route,
+  navigation,
+}: ScreenFor<"Reorder">): ReactElement {
+  const query = useKnownList(route.params.id)
+  return (
+    <StackScreen
+      title="Reorder wishes"
+      subtitle="Drag a wish by its handle"
+      fetchedAt={query.dataUpdatedAt}
+      actions={<Button label="Done" look="plain" onPress={navigation.goBack} />}
+    >
+      <Loaded query={query}>{(list) => <Wishes list={list} />}</Loaded>
+    </StackScreen>
+  )
+}

@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import type { Exchange, ListDetail, OwnerItem } from "@wishlist/contract"
+
+export type TabRoutes = Record<
+  "Lists" | "ToBuy" | "Exchanges" | "Inbox" | "Settings",
+  undefined
+>
+
+type ById = { id: string }
+
+/** An editor takes what it edits, so that a live change never resets its form. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  List: ById
+  ListEditor: { list?: ListDetail }
+  ListPeople: ById
+  Reorder: ById
+  Chat: ById
+  Item: ById
+  ItemEditor: { listId: string; isSuggestion: boolean; item?: OwnerItem }
+  Join: { code?: string }
+  Exchange: ById
+  ExchangeEditor: { exchange?: Exchange }
+  ExchangeInvites: ById
+  Exclusions: ById
+  Rename: { displayName: string }
+}
+
+export type ScreenFor<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation finds its types here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- As above.
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { Block } from "@/components/Block"
+import { Button } from "@/components/Button"
+import { Icon } from "@/components/Icon"
+import { Loaded } from "@/components/Loaded"
+import { Row } from "@/components/Row"
+import { Screen } from "@/components/Screen"
+import { Scroll } from "@/components/Scroll"
+import { SectionTitle } from "@/components/SectionTitle"
+import { SwitchRow } from "@/components/SwitchRow"
+import { useColors } from "@/hooks/useColors"
+import { useAccountActions, useProfile } from "@/hooks/useProfile"
+
+const SWITCHES = [
+  ["gifts", "Gifts I reserved", "When one is changed or removed"],
+  ["conversations", "Comments and chat", "One entry for each conversation"],
+  ["exchanges", "Gift exchanges", "Draws, resets and nudges"],
+] as const
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation()
+  const colors = useColors()
+  const query = useProfile()
+  const { setNotifications, signOut, deleteAccount } = useAccountActions()
+
+  return (
+    <Screen isTab title="Settings" fetchedAt={query.dataUpdatedAt}>
+      <Loaded query={query}>
+        {({ displayName, email, notifications }) => (
+          <Scroll>
+            <SectionTitle title="Account" />
+            <Row
+              title="Display name"
+              detail={displayName}
+              accessory={<Icon name="pencil-outline" color={colors.muted} />}
+              onPress={() => navigation.navigate("Rename", { displayName })}
+            />
+            <Row title="Signed in as" detail={email} />
+            <SectionTitle title="Notifications" />
+            {SWITCHES.map(([name, title, detail]) => (
+              <SwitchRow
+                key={name}
+                title={title}
+                detail={detail}
+                isOn={notifications[name]}
+                onChange={(isOn) => setNotifications({ [name]: isOn })}
+              />
+            ))}
+            <Block>
+              <Button
+                label="Sign out"
+                icon="logout"
+                look="neutral"
+                onPress={signOut}
+              />
+              <Button
+                label="Delete account"
+                look="danger"
+                onPress={deleteAccount}
+              />
+            </Block>
+          </Scroll>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react"
+import { Button } from "@/components/Button"
+import { Problem } from "@/components/Problem"
+import { TextField } from "@/components/TextField"
+import { Welcome } from "@/components/Welcome"
+import { useCodeStep } from "@/hooks/useSignIn"
+
+type CodeStepProps = { email: string }
+
+export function CodeStep({ email }: CodeStepProps): ReactElement {
+  const { editor, resend, isResending, changeAddress } = useCodeStep(email)
+  return (
+    <Welcome
+      title="Check your e-mail"
+      message={`We sent a six-digit code to ${email}. It works for 10 minutes.`}
+    >
+      <TextField
+        autoFocus
+        editor={editor}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <Problem message={editor.failure} />
+      <Button
+        label="Sign in"
+        isBusy={editor.isSaving}
+        onPress={editor.submit}
+      />
+      <Button
+        label="Send a new code"
+        look="plain"
+        isBusy={isResending}
+        onPress={resend}
+      />
+      <Button
+        label="Use another address"
+        look="plain"
+        onPress={changeAddress}
+      />
+    </Welcome>
+  )
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from "react"
+import { useFormState, type FieldValues } from "react-hook-form"
+import { StyleSheet } from "react-native"
+import { GUTTER } from "@/constants/layout"
+import type { Editor } from "@/hooks/useEditor"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
+import { BottomBar } from "./BottomBar"
+import { Button } from "./Button"
+import { Problem } from "./Problem"
+import { Scroll } from "./Scroll"
+
+type FormProps<Values extends FieldValues> = {
+  editor: Editor<Values>
+  isLeaving: boolean
+  /** Changes that are not in a field, such as a photo. */
+  hasOtherChanges?: boolean
+  children: ReactNode
+}
+
+export function Form<Values extends FieldValues>({
+  editor,
+  isLeaving,
+  hasOtherChanges = false,
+  children,
+}: FormProps<Values>): ReactElement {
+  const { isDirty } = useFormState({ control: editor.form.control })
+  useLeaveGuard((isDirty || hasOtherChanges) && !isLeaving)
+  return (
+    <>
+      <Scroll contentContainerStyle={styles.fields}>{children}</Scroll>
+      <BottomBar>
+        <Problem message={editor.failure} />
+        <Button
+          label="Save"
+          isBusy={editor.isSaving || isLeaving}
+          onPress={editor.submit}
+        />
+      </BottomBar>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fields: { padding: GUTTER, gap: GUTTER },
+})

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react"
+import { StyleSheet, Text } from "react-native"
+import glyphs from "@/assets/icons.json"
+
+export type IconName = keyof typeof glyphs
+
+type IconProps = { name: IconName; color?: string; size?: number }
+
+/** Decoration only: whatever shows one also has words for a screen reader. */
+export function Icon({ name, color, size = 22 }: IconProps): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, { color, fontSize: size, lineHeight: size }]}
+    >
+      {String.fromCodePoint(glyphs[name] ?? glyphs["gift-outline"])}
+    </Text>
+  )
+}
+
+// Paper takes it by this export. See metro.config.js.
+export default Icon
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: "icons" },
+})

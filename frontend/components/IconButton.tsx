@@ -1,0 +1,39 @@
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import type { Colors } from "@/constants/colors"
+import { useColors } from "@/hooks/useColors"
+import { Icon, type IconName } from "./Icon"
+import { Tappable } from "./Tappable"
+
+type IconButtonProps = {
+  icon: IconName
+  label: string
+  color?: keyof Colors
+  isDisabled?: boolean
+  onPress(): void
+}
+
+export function IconButton({
+  icon,
+  label,
+  color = "muted",
+  isDisabled,
+  onPress,
+}: IconButtonProps): ReactElement {
+  const colors = useColors()
+  return (
+    <Tappable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} color={colors[color]} />
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center" },
+  disabled: { opacity: 0.35 },
+})

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react"
+import { useController, useWatch, type Path } from "react-hook-form"
+import { StyleSheet, View } from "react-native"
+import { LOCALE } from "@/api/device/locale"
+import { GAP } from "@/constants/layout"
+import type { Editor } from "@/hooks/useEditor"
+import { showMenu } from "@/hooks/useOverlays"
+import { CURRENCIES, formatMoney } from "@/utils/money"
+import { readPrice } from "@/utils/readPrice"
+import { Field } from "./Field"
+import { PickerButton } from "./PickerButton"
+import { TextField } from "./TextField"
+
+type MoneyFieldProps<Form extends { currency: string }> = {
+  editor: Editor<Form>
+  name: Path<Form>
+  label: string
+}
+
+/** Shows back how it reads the amount, since "1,250" means different things to different people. */
+export function MoneyField<Form extends { currency: string }>({
+  editor,
+  name,
+  label,
+}: MoneyFieldProps<Form>): ReactElement {
+  const { control } = editor.form
+  const { field } = useController({ control, name: "currency" as Path<Form> })
+  const price = readPrice(useWatch({ control, name }), field.value, LOCALE)
+  const currency: string = "currency" in price ? price.currency : field.value
+  const hint =
+    "amount" in price && price.amount
+      ? `Saved as ${formatMoney(price.amount, currency, LOCALE)}`
+      : undefined
+
+  function chooseCurrency(): void {
+    showMenu(
+      "Currency",
+      CURRENCIES.map((code) => ({
+        label: code,
+        isSelected: code === currency,
+        onPress: () => field.onChange(code),
+      }))
+    )
+  }
+
+  return (
+    <View style={styles.pair}>
+      <View style={styles.amount}>
+        <TextField
+          editor={editor}
+          name={name}
+          label={label}
+          hint={hint}
+          inputMode="decimal"
+        />
+      </View>
+      <Field label="Currency">
+        <PickerButton
+          label="Currency"
+          value={currency}
+          onPress={chooseCurrency}
+        />
+      </Field>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", alignItems: "flex-start", gap: GAP },
+  amount: { flex: 1 },
+})

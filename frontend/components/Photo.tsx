@@ -1,0 +1,31 @@
+import { Image } from "expo-image"
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { RADIUS } from "@/constants/layout"
+import { useColors } from "@/hooks/useColors"
+import { useImageSource } from "@/hooks/useImageSource"
+
+type PhotoProps = {
+  uri: string
+  size: "row" | "preview" | "full"
+  /** Left out where the title beside it says the same. */
+  label?: string
+}
+
+export function Photo({ uri, size, label = "" }: PhotoProps): ReactElement {
+  const colors = useColors()
+  return (
+    <Image
+      source={useImageSource(uri)}
+      alt={label}
+      contentFit={size === "full" ? "contain" : "cover"}
+      style={[SIZES[size], { backgroundColor: colors.neutralSoft }]}
+    />
+  )
+}
+
+const SIZES = StyleSheet.create({
+  row: { width: 44, height: 44, borderRadius: 8 },
+  preview: { width: 88, height: 88, borderRadius: RADIUS },
+  full: { width: "100%", height: 260 },
+})

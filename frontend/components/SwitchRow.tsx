@@ -1,0 +1,37 @@
+import type { ReactElement } from "react"
+import { useColors } from "@/hooks/useColors"
+import { Icon } from "./Icon"
+import { Row } from "./Row"
+
+type SwitchRowProps = {
+  title: string
+  detail?: string
+  isOn: boolean
+  onChange(isOn: boolean): void
+}
+
+/** The whole row is the switch, so that it is one large target with one name. */
+export function SwitchRow({
+  title,
+  detail,
+  isOn,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  const colors = useColors()
+  return (
+    <Row
+      role="switch"
+      aria-checked={isOn}
+      title={title}
+      detail={detail}
+      accessory={
+        <Icon
+          name={isOn ? "toggle-switch" : "toggle-switch-off-outline"}
+          size={46}
+          color={isOn ? colors.accent : colors.outline}
+        />
+      }
+      onPress={() => onChange(!isOn)}
+    />
+  )
+}

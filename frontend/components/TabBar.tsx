@@ -1,0 +1,98 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { Badge } from "react-native-paper"
+import { useColors } from "@/hooks/useColors"
+import { Tappable } from "./Tappable"
+import { Words } from "./Words"
+
+/** The stock bar cuts large labels short, and reads icon glyphs into each tab's name. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const colors = useColors()
+  const frame = {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.divider,
+    paddingBottom: insets.bottom,
+  }
+  return (
+    <View role="navigation" style={[styles.bar, frame]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const {
+            title = name,
+            tabBarIcon,
+            tabBarBadge,
+          } = descriptors[key]!.options
+          const focused = index === state.index
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              aria-selected={focused}
+              aria-label={
+                tabBarBadge ? `${title}, ${tabBarBadge} unread` : title
+              }
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View
+                style={[
+                  styles.icon,
+                  focused && { backgroundColor: colors.accentSoft },
+                ]}
+              >
+                {tabBarIcon?.({
+                  focused,
+                  size: 22,
+                  color: focused ? colors.accent : colors.muted,
+                })}
+                {!!tabBarBadge && (
+                  <Badge
+                    size={18}
+                    style={[
+                      styles.badge,
+                      {
+                        backgroundColor: colors.danger,
+                        color: colors.onAccent,
+                      },
+                    ]}
+                  >
+                    {tabBarBadge}
+                  </Badge>
+                )}
+              </View>
+              <Words
+                kind="small"
+                color={focused ? "accent" : "muted"}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
+                {title}
+              </Words>
+            </Tappable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: "row" },
+  tab: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-start",
+    gap: 2,
+    paddingVertical: 7,
+  },
+  icon: { paddingHorizontal: 16, paddingVertical: 3, borderRadius: 14 },
+  badge: { position: "absolute", top: -4, right: 4 },
+  label: { textAlign: "center" },
+})

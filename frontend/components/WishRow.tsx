@@ -1,0 +1,31 @@
+import type { OwnerItem } from "@wishlist/contract"
+import type { ReactElement, ReactNode } from "react"
+import { ItemFacts } from "./ItemFacts"
+import { Photo } from "./Photo"
+import { Row } from "./Row"
+import { Wrap } from "./Wrap"
+
+type WishRowProps = {
+  item: OwnerItem
+  trailing?: ReactNode
+  onPress?(): void
+  onMenu?(): void
+}
+
+/** A wish as its owner sees it. */
+export function WishRow({ item, ...controls }: WishRowProps): ReactElement {
+  return (
+    <Row
+      testID="item"
+      title={item.title}
+      leading={
+        !!item.thumbnailUrl && <Photo uri={item.thumbnailUrl} size="row" />
+      }
+      {...controls}
+    >
+      <Wrap>
+        <ItemFacts item={item} hasQuantity hasShop />
+      </Wrap>
+    </Row>
+  )
+}

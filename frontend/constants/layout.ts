@@ -1,0 +1,8 @@
+export const GUTTER = 18
+export const GAP = 12
+export const ROW_HEIGHT = 57
+export const TOUCH_TARGET = 44
+export const RADIUS = 10
+export const COLUMN_WIDTH = 640
+/** Lets a list's last row scroll clear of the round add button. */
+export const ADD_BUTTON_CLEARANCE = 96

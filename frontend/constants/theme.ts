@@ -1,0 +1,78 @@
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+} from "react-native-paper"
+import { DARK, LIGHT, type Colors } from "./colors"
+import { REGULAR, SEMIBOLD } from "./fonts"
+
+export type AppTheme = MD3Theme & { tokens: Colors }
+
+const base = configureFonts({ config: { ...REGULAR, letterSpacing: 0 } })
+
+const fonts: MD3Theme["fonts"] = {
+  ...base,
+  headlineSmall: {
+    ...base.headlineSmall,
+    ...SEMIBOLD,
+    fontSize: 26,
+    lineHeight: 32,
+  },
+  titleLarge: { ...base.titleLarge, ...SEMIBOLD, fontSize: 19, lineHeight: 24 },
+  titleMedium: {
+    ...base.titleMedium,
+    ...SEMIBOLD,
+    fontSize: 16,
+    lineHeight: 21,
+  },
+  bodyLarge: { ...base.bodyLarge, fontSize: 16, lineHeight: 23 },
+  bodyMedium: { ...base.bodyMedium, fontSize: 14, lineHeight: 19 },
+  labelLarge: { ...base.labelLarge, ...SEMIBOLD, fontSize: 15, lineHeight: 20 },
+  labelMedium: {
+    ...base.labelMedium,
+    ...SEMIBOLD,
+    fontSize: 12.5,
+    lineHeight: 17,
+  },
+}
+
+function themeFrom(stock: MD3Theme, tokens: Colors): AppTheme {
+  const { surface } = tokens
+  return {
+    ...stock,
+    fonts,
+    tokens,
+    colors: {
+      ...stock.colors,
+      primary: tokens.accent,
+      onPrimary: tokens.onAccent,
+      primaryContainer: tokens.accentSoft,
+      onPrimaryContainer: tokens.accent,
+      secondary: tokens.accent,
+      secondaryContainer: tokens.accentSoft,
+      onSecondaryContainer: tokens.accent,
+      background: tokens.ground,
+      onBackground: tokens.text,
+      surface,
+      onSurface: tokens.text,
+      surfaceVariant: tokens.neutralSoft,
+      onSurfaceVariant: tokens.muted,
+      outline: tokens.outline,
+      outlineVariant: tokens.divider,
+      error: tokens.danger,
+      backdrop: tokens.scrim,
+      elevation: {
+        level0: "transparent",
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  }
+}
+
+export const LIGHT_THEME = themeFrom(MD3LightTheme, LIGHT)
+export const DARK_THEME = themeFrom(MD3DarkTheme, DARK)

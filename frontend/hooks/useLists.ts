@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native"
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
+import {
+  newListSchema,
+  type ListDetail,
+  type ListSummary,
+  type NewList,
+} from "@wishlist/contract"
+import type { z } from "zod"
+import { keys } from "@/api/cache/keys"
+import { forget, patch, refresh } from "@/api/cache/query-client"
+import { storeList } from "@/api/cache/updates"
+import { rest } from "@/api/rest/client"
+import { fetchList, fetchLists } from "@/api/rest/list-queries"
+import { useEditor, type Editor } from "./useEditor"
+import { useFocusQuery } from "./useFocusQuery"
+import { useTopic } from "./useLive"
+import { askFirst } from "./useOverlays"
+import { useMyId } from "./useProfile"
+import { useWrite } from "./useWrite"
+
+export function useLists(): UseQueryResult<ListSummary[]> {
+  return useFocusQuery(keys.lists, fetchLists)
+}
+
+export function useLiveList(id: string): UseQueryResult<ListDetail> {
+  useTopic("list", id)
+  return useQuery({ queryKey: keys.list(id), queryFn: () => fetchList(id) })
+}
+
+/** For a screen on top of the list's own, which keeps it fresh. */
+export function useKnownList(
+  id: string | undefined
+): UseQueryResult<ListDetail> {
+  return useQuery({
+    queryKey: keys.list(id ?? ""),
+    queryFn: id ? () => fetchList(id) : skipToken,
+    refetchOnMount: false,
+  })
+}
+
+export type ListForm = z.input<typeof newListSchema>
+
+export function useListEditor(
+  list: ListDetail | undefined,
+  onSaved: (id: string) => void
+): Editor<ListForm, NewList> {
+  const initial: ListForm = {
+    title: list?.title ?? "",
+    occasion: list?.occasion ?? "birthday",
+    eventDate: list?.eventDate ?? null,
+    note: list?.note ?? "",
+  }
+  return useEditor(newListSchema, initial, async (fields) => {
+    const saved = await (list
+      ? rest.patch<ListDetail>(`/lists/${list.id}`, fields)
+      : rest.post<ListDetail>("/lists", fields))
+    storeList(saved)
+    onSaved(saved.id)
+  })
+}
+
+type ListHead = Pick<ListSummary, "id" | "title">
+
+/** An editor passes its own way of leaving, which lifts its guard first. */
+export function useListExits(leave = (go: () => void): void => go()): {
+  deleteList(list: ListHead): void
+  leaveList(list: ListHead): void
+} {
+  const navigation = useNavigation()
+  const { write } = useWrite()
+  const myId = useMyId()
+
+  function exit(id: string, path: string): void {
+    write(async () => {
+      await rest.delete(path)
+      patch<ListSummary[]>(keys.lists, (lists) =>
+        lists.filter((list) => list.id !== id)
+      )
+      leave(() =>
+        navigation.navigate("Tabs", { screen: "Lists" }, { pop: true })
+      )
+      forget(keys.list(id))
+      void refresh(keys.claims)
+    })
+  }
+
+  return {
+    deleteList: ({ id, title }) =>
+      askFirst(
+        {
+          title: "Delete this list?",
+          message: `“${title}” and its wishes are deleted for everyone. This cannot be undone.`,
+          confirmLabel: "Delete list",
+          isDanger: true,
+        },
+        () => exit(id, `/lists/${id}`)
+      ),
+    leaveList: ({ id, title }) =>
+      askFirst(
+        {
+          title: "Leave this list?",
+          message: `You lose your reservations and purchases on “${title}”. Your comments stay, as “Former member”.`,
+          confirmLabel: "Leave list",
+          isDanger: true,
+        },
+        () => exit(id, `/lists/${id}/members/${myId}`)
+      ),
+  }
+}

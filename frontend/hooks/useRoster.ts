@@ -1,0 +1,39 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import type { Member } from "@wishlist/contract"
+import { keys } from "@/api/cache/keys"
+import { patch } from "@/api/cache/query-client"
+import { rest } from "@/api/rest/client"
+import { askFirst } from "./useOverlays"
+import { useWrite } from "./useWrite"
+
+export function useRoster(listId: string): {
+  members: UseQueryResult<Member[]>
+  remove(member: Member): void
+} {
+  const { write } = useWrite()
+  const queryKey = keys.members(listId)
+  return {
+    members: useQuery({
+      queryKey,
+      queryFn: () => rest.get<Member[]>(`/lists/${listId}/members`),
+    }),
+    // The question never varies, since it must not hint at a reservation.
+    remove: ({ id, displayName }) =>
+      askFirst(
+        {
+          title: `Remove ${displayName}?`,
+          message:
+            "They lose this list and anything they may have reserved on it. To come back, they need a new invite.",
+          confirmLabel: "Remove",
+          isDanger: true,
+        },
+        () =>
+          write(async () => {
+            await rest.delete(`/lists/${listId}/members/${id}`)
+            patch<Member[]>(queryKey, (members) =>
+              members.filter((member) => member.id !== id)
+            )
+          })
+      ),
+  }
+}

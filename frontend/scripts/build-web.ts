@@ -1,0 +1,77 @@
+import { execFileSync } from "node:child_process"
+import fs from "node:fs/promises"
+import path from "node:path"
+import { promisify } from "node:util"
+import zlib from "node:zlib"
+import { PAGE_ROOTS } from "@wishlist/contract"
+import { generateSW } from "workbox-build"
+
+const FRONTEND = path.join(__dirname, "..")
+const OUTPUT = path.join(FRONTEND, "../dist/web")
+
+function exportApp(): void {
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve("expo/bin/cli"),
+      "export",
+      "--platform",
+      "web",
+      "--output-dir",
+      OUTPUT,
+    ],
+    {
+      cwd: FRONTEND,
+      stdio: "inherit",
+      env: {
+        ...process.env,
+        EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
+        EXPO_UNSTABLE_TREE_SHAKING: "1",
+      },
+    }
+  )
+}
+
+/** The worker keeps the app's shell. It has no rule for API replies, so it never stores one. */
+async function writeServiceWorker(): Promise<void> {
+  await generateSW({
+    globDirectory: OUTPUT,
+    globPatterns: ["**/*.{html,js,ttf,png,ico}"],
+    // The fonts' paths hold "node_modules", which Workbox would pass over.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    swDest: path.join(OUTPUT, "sw.js"),
+    maximumFileSizeToCacheInBytes: 8e6,
+    navigateFallback: "/index.html",
+    navigateFallbackAllowlist: [
+      new RegExp(`^/(${PAGE_ROOTS.join("|")})?(/|\\?|$)`),
+    ],
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+    sourcemap: false,
+  })
+}
+
+async function compress(file: string): Promise<void> {
+  const bytes = await fs.readFile(file)
+  await fs.writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes))
+  // Browsers ask for Brotli only on https and localhost.
+  await fs.writeFile(
+    `${file}.gz`,
+    await promisify(zlib.gzip)(bytes, { level: 9 })
+  )
+}
+
+async function buildWeb(): Promise<void> {
+  exportApp()
+  await writeServiceWorker()
+  const files = await fs.readdir(OUTPUT, { recursive: true })
+  await Promise.all(
+    files
+      .filter((file) => /\.(js|ttf|html)$/.test(file))
+      .map((file) => compress(path.join(OUTPUT, file)))
+  )
+}
+
+void buildWeb()

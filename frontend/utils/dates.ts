@@ -1,0 +1,63 @@
+/** From local parts: toISOString() would give the day before, east of Greenwich. */
+export function toCalendarDate(date: Date): string {
+  const pad = (part: number): string => String(part).padStart(2, "0")
+  return `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`
+}
+
+/** Local noon, which no time zone or clock change moves to another day. */
+export function fromCalendarDate(calendarDate: string): Date {
+  const [year = 0, month = 1, day] = calendarDate.split("-").map(Number)
+  return new Date(year, month - 1, day, 12)
+}
+
+const STYLES = {
+  day: { day: "numeric", month: "short", year: "numeric" },
+  time: { hour: "numeric", minute: "2-digit" },
+  dayAndTime: {
+    day: "numeric",
+    month: "short",
+    hour: "numeric",
+    minute: "2-digit",
+  },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+const formatters = new Map<string, Intl.DateTimeFormat>()
+
+function format(
+  date: Date,
+  style: keyof typeof STYLES,
+  locale: string
+): string {
+  const key = `${locale} ${style}`
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(locale, STYLES[style])
+  formatters.set(key, formatter)
+  return formatter.format(date)
+}
+
+export function formatCalendarDate(
+  calendarDate: string,
+  locale: string
+): string {
+  return format(fromCalendarDate(calendarDate), "day", locale)
+}
+
+export function formatDay(moment: string, locale: string): string {
+  return format(new Date(moment), "day", locale)
+}
+
+/** As much of a moment as tells it apart from now. */
+export function formatMoment(
+  moment: string | number,
+  locale: string,
+  now = new Date()
+): string {
+  const date = new Date(moment)
+  if (date.getFullYear() !== now.getFullYear())
+    return format(date, "day", locale)
+  return format(
+    date,
+    toCalendarDate(date) === toCalendarDate(now) ? "time" : "dayAndTime",
+    locale
+  )
+}
