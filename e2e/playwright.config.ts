@@ -8,7 +8,10 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   reporter: "list",
-  use: { launchOptions: { executablePath: findChromium() }, actionTimeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 15_000,
+  },
   projects: [
     { name: "browser", testIgnore: "package.spec.ts" },
     // Builds the app once more, so `npm test` leaves it to CI.

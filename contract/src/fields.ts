@@ -7,7 +7,7 @@ export const idSchema = z.guid({ error: "Not a valid id" }).toLowerCase()
 export const timestampSchema = z.iso.datetime({ offset: true })
 
 export const calendarDateSchema = z.iso
-  .date({ error: "Enter a date as YYYY-MM-DD" })
+  .date({ error: "Enter a whole date, such as 2030-12-25" })
   .refine((date) => date >= "1900", "Enter a date after 1900")
 
 export const currencySchema = z

@@ -5,10 +5,18 @@ import { startOpenServer } from "../../backend/src/__tests__/support/open-server
 export * from "../../backend/src/__tests__/support/client"
 export { expect }
 
-export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: "en-GB", timezoneId: "Europe/London" }
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: "en-GB",
+  timezoneId: "Europe/London",
+}
 
 export function startWebServer(env) {
-  return startOpenServer({ env, webDir: fileURLToPath(new URL("../../dist/web", import.meta.url)) })
+  return startOpenServer({
+    env,
+    webDir: fileURLToPath(new URL("../../dist/web", import.meta.url)),
+  })
 }
 
 export const test = base.extend({
@@ -26,36 +34,65 @@ export const test = base.extend({
   async visit({ browser, server }, provide) {
     const contexts = []
     const faults = []
-    await provide(async (person, path = "/", { origin = server.url, prepare, ...options } = {}) => {
-      const session = person && [{ name: "session", value: JSON.stringify({ token: person.token, profileId: person.id }) }]
-      const context = await browser.newContext({
-        ...PHONE,
-        baseURL: origin,
-        storageState: { cookies: [], origins: session ? [{ origin, localStorage: session }] : [] },
-        ...options,
-      })
-      contexts.push(context)
-      const page = await context.newPage()
-      page.on("pageerror", (error) => faults.push(error.message))
-      page.on("console", (line) => /Content Security Policy/.test(line.text()) && faults.push(line.text()))
-      await prepare?.(page)
-      await page.goto(path)
-      return page
-    })
+    await provide(
+      async (
+        person,
+        path = "/",
+        { origin = server.url, prepare, ...options } = {}
+      ) => {
+        const session = person && [
+          {
+            name: "session",
+            value: JSON.stringify({
+              token: person.token,
+              profileId: person.id,
+            }),
+          },
+        ]
+        const context = await browser.newContext({
+          ...PHONE,
+          baseURL: origin,
+          storageState: {
+            cookies: [],
+            origins: session ? [{ origin, localStorage: session }] : [],
+          },
+          ...options,
+        })
+        contexts.push(context)
+        const page = await context.newPage()
+        page.on("pageerror", (error) => faults.push(error.message))
+        page.on(
+          "console",
+          (line) =>
+            /Content Security Policy/.test(line.text()) &&
+            faults.push(line.text())
+        )
+        await prepare?.(page)
+        await page.goto(path)
+        return page
+      }
+    )
     for (const context of contexts) await context.close()
     expect(faults).toEqual([])
   },
 })
 
-export const button = (scope, name) => scope.getByRole("button", { name, exact: true })
-export const field = (page, name) => page.getByRole("textbox", { name, exact: true })
-export const text = (scope, words) => scope.getByText(words).filter({ visible: true })
-export const heading = (page, name) => page.getByRole("heading", { name, exact: true })
+export const button = (scope, name) =>
+  scope.getByRole("button", { name, exact: true })
+export const field = (page, name) =>
+  page.getByRole("textbox", { name, exact: true })
+export const text = (scope, words) =>
+  scope.getByText(words).filter({ visible: true })
+export const heading = (page, name) =>
+  page.getByRole("heading", { name, exact: true })
 export const tab = (page, name) => page.getByRole("tab", { name })
-export const toast = (page, words) => page.getByRole("alert").filter({ hasText: words })
+export const toast = (page, words) =>
+  page.getByRole("alert").filter({ hasText: words })
 export const rows = (page) => page.getByTestId("item").filter({ visible: true })
-export const row = (page, title) => rows(page).filter({ has: page.getByText(title, { exact: true }) })
-export const openRow = (page, title) => row(page, title).getByRole("button").first().click()
+export const row = (page, title) =>
+  rows(page).filter({ has: page.getByText(title, { exact: true }) })
+export const openRow = (page, title) =>
+  row(page, title).getByRole("button").first().click()
 
 /** Presses a button of the open bottom sheet. */
 export function choose(page, name) {

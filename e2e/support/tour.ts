@@ -1,13 +1,31 @@
 import { picture } from "../../backend/src/__tests__/support/photos"
 import {
-  button, choose, expect, field, heading, onlyInOrder, openRow, row, shareList, signUpAll,
-  startExchange, tab, text,
+  button,
+  choose,
+  expect,
+  field,
+  heading,
+  onlyInOrder,
+  openRow,
+  row,
+  shareList,
+  signUpAll,
+  startExchange,
+  tab,
+  text,
 } from "./fixtures"
 
-const LONG_TITLE = "Hand-thrown stoneware serving bowl with a speckled oatmeal glaze, large enough for a salad for eight"
+const LONG_TITLE =
+  "Hand-thrown stoneware serving bowl with a speckled oatmeal glaze, large enough for a salad for eight"
 
 const WISHES = [
-  { title: "Cast-iron casserole", price: "89", priority: "high", url: "shop.example/casserole", note: "24 cm, dark blue or green." },
+  {
+    title: "Cast-iron casserole",
+    price: "89",
+    priority: "high",
+    url: "shop.example/casserole",
+    note: "24 cm, dark blue or green.",
+  },
   { title: "Pottery class for two", price: "120" },
   { title: "Wine glasses", price: "9.5", quantity: 6 },
   { title: "Merino hiking socks", price: "22" },
@@ -20,26 +38,61 @@ const WISHES = [
 
 /** A family in which every state of a gift and an exchange occurs. */
 export async function busyFamily(server) {
-  const [anna, ben, clara, max] = await signUpAll(server, "Anna", "Ben", "Clara", "Maximiliane Wolkenstein-Rodenegger")
-  const shared = await shareList(anna, [ben, clara, max], WISHES, { title: "Anna’s birthday", eventDate: "2031-03-14" })
+  const [anna, ben, clara, max] = await signUpAll(
+    server,
+    "Anna",
+    "Ben",
+    "Clara",
+    "Maximiliane Wolkenstein-Rodenegger"
+  )
+  const shared = await shareList(anna, [ben, clara, max], WISHES, {
+    title: "Anna’s birthday",
+    eventDate: "2031-03-14",
+  })
   const { list, items } = shared
-  await shareList(ben, [anna], [{ title: "Bicycle lights" }], { title: "Christmas", occasion: "holiday", note: "Nothing scented, please." })
-  await anna.put(`/items/${items[5].id}/image`, await picture(600, 400, "#7d9d8c").png().toBuffer())
+  await shareList(ben, [anna], [{ title: "Bicycle lights" }], {
+    title: "Christmas",
+    occasion: "holiday",
+    note: "Nothing scented, please.",
+  })
+  await anna.put(
+    `/items/${items[5].id}/image`,
+    await picture(600, 400, "#7d9d8c").png().toBuffer()
+  )
   await clara.post(`/items/${items[0].id}/claims`)
-  await clara.post(`/items/${items[2].id}/claims`, { qty: 4, status: "purchased" })
+  await clara.post(`/items/${items[2].id}/claims`, {
+    qty: 4,
+    status: "purchased",
+  })
   await ben.post(`/items/${items[3].id}/claims`)
   await clara.post(`/items/${items[4].id}/claims`, { status: "purchased" })
   await max.post(`/items/${items[7].id}/claims`)
-  await ben.post("/items", { listId: list.id, title: "Framed photo from the lake", price: "25", currency: "EUR" })
-  await clara.post(`/items/${items[3].id}/comments`, { body: "She is a size 39, by the way." })
-  await clara.post(`/lists/${list.id}/messages`, { body: "I’m bringing the cake. Who has candles?" })
-  await ben.post(`/lists/${list.id}/messages`, { body: "I do!\nAnd balloons 🎈" })
+  await ben.post("/items", {
+    listId: list.id,
+    title: "Framed photo from the lake",
+    price: "25",
+    currency: "EUR",
+  })
+  await clara.post(`/items/${items[3].id}/comments`, {
+    body: "She is a size 39, by the way.",
+  })
+  await clara.post(`/lists/${list.id}/messages`, {
+    body: "I’m bringing the cake. Who has candles?",
+  })
+  await ben.post(`/lists/${list.id}/messages`, {
+    body: "I do!\nAnd balloons 🎈",
+  })
   await anna.patch(`/items/${items[3].id}`, { price: "24" })
 
   const open = await startExchange(ben, [anna, clara, max])
-  await ben.put(`${open.path}/exclusions`, [{ giverId: ben.id, receiverId: clara.id }])
+  await ben.put(`${open.path}/exclusions`, [
+    { giverId: ben.id, receiverId: clara.id },
+  ])
   const drawn = await startExchange(clara, [ben, anna])
-  await clara.patch(drawn.path, { name: "Cousins’ exchange", exchangeDate: "2031-12-24" })
+  await clara.patch(drawn.path, {
+    name: "Cousins’ exchange",
+    exchangeDate: "2031-12-24",
+  })
   await anna.put(`${drawn.path}/linked-list`, { listId: list.id })
   await clara.put(`${drawn.path}/exclusions`, onlyInOrder([clara, anna, ben]))
   await clara.post(`${drawn.path}/draw`)
@@ -75,7 +128,11 @@ export async function tour(server, visit, options, look) {
   await button(guest, "Continue").click()
   await at(guest, text(guest, "Invite no longer valid"), "join-code")
   await back(guest)
-  for (const [name, empty] of [["To buy", "Nothing to buy"], ["Inbox", "Nothing new"], ["Exchanges", "No exchanges yet"]]) {
+  for (const [name, empty] of [
+    ["To buy", "Nothing to buy"],
+    ["Inbox", "Nothing new"],
+    ["Exchanges", "No exchanges yet"],
+  ]) {
     await tab(guest, name).click()
     await at(guest, heading(guest, empty), `${name} empty`)
   }
@@ -108,8 +165,6 @@ export async function tour(server, visit, options, look) {
   await button(owner, "List menu").click()
   await choose(owner, "Edit list")
   await at(owner, field(owner, "Title"), "list-editor")
-  await owner.getByRole("button", { name: /^Event date/ }).click()
-  await at(owner, text(owner, "March 2031"), "calendar")
 
   const giver = await visit(ben, "/", options)
   await at(giver, text(giver, "Anna’s birthday"), "lists")

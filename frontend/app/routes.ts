@@ -33,9 +33,8 @@ export type ScreenFor<Name extends keyof StackRoutes> = NativeStackScreenProps<
 >
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation finds its types here.
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- As above.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation finds its types here.
     interface RootParamList extends StackRoutes {}
   }
 }

@@ -51,6 +51,7 @@ export function Button({
         style={[
           styles.face,
           isCompact && styles.compact,
+          isCompact && !fill && styles.bare,
           fill && { backgroundColor: colors[fill] },
         ]}
       >
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   compact: { minHeight: 36, paddingHorizontal: 12, paddingVertical: 6 },
+  bare: { paddingHorizontal: 4 },
   content: {
     flexDirection: "row",
     alignItems: "center",

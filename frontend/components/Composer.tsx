@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { useWatch } from "react-hook-form"
+import { Platform, StyleSheet, View } from "react-native"
 import { useComposer, type ThreadId } from "@/hooks/useThread"
 import { BottomBar } from "./BottomBar"
 import { IconButton } from "./IconButton"
@@ -10,6 +11,11 @@ type ComposerProps = { thread: ThreadId; label: string }
 
 export function Composer({ thread, label }: ComposerProps): ReactElement {
   const editor = useComposer(thread)
+  // A phone's field grows with its text by itself, and a browser's does not.
+  const typed = useWatch({ control: editor.form.control, name: "body" })
+  const lines = typed
+    .split("\n")
+    .reduce((sum, line) => sum + Math.ceil((line.length + 1) / 34), 0)
   return (
     <BottomBar>
       <Problem message={editor.failure} />
@@ -18,6 +24,7 @@ export function Composer({ thread, label }: ComposerProps): ReactElement {
           <TextField
             isBare
             multiline
+            numberOfLines={Platform.OS === "web" ? lines : undefined}
             editor={editor}
             name="body"
             label={label}

@@ -15,13 +15,10 @@ export function Icon({ name, color, size = 22 }: IconProps): ReactElement {
       selectable={false}
       style={[styles.glyph, { color, fontSize: size, lineHeight: size }]}
     >
-      {String.fromCodePoint(glyphs[name] ?? glyphs["gift-outline"])}
+      {String.fromCodePoint(glyphs[name])}
     </Text>
   )
 }
-
-// Paper takes it by this export. See metro.config.js.
-export default Icon
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: "icons" },

@@ -1,6 +1,5 @@
 import { Image } from "expo-image"
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
 import { RADIUS } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
 import { useImageSource } from "@/hooks/useImageSource"
@@ -17,15 +16,15 @@ export function Photo({ uri, size, label = "" }: PhotoProps): ReactElement {
   return (
     <Image
       source={useImageSource(uri)}
-      alt={label}
+      accessibilityLabel={label}
       contentFit={size === "full" ? "contain" : "cover"}
       style={[SIZES[size], { backgroundColor: colors.neutralSoft }]}
     />
   )
 }
 
-const SIZES = StyleSheet.create({
+const SIZES = {
   row: { width: 44, height: 44, borderRadius: 8 },
   preview: { width: 88, height: 88, borderRadius: RADIUS },
   full: { width: "100%", height: 260 },
-})
+} as const

@@ -101,7 +101,9 @@ export function Sheet(): ReactElement | null {
             </Words>
             <SheetBody sheet={sheet} />
           </Scroll>
-          <Button label="Cancel" look="plain" onPress={closeSheet} />
+          <View>
+            <Button label="Cancel" look="plain" onPress={closeSheet} />
+          </View>
         </View>
       </View>
     </Modal>

@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { Badge } from "react-native-paper"
 import { useColors } from "@/hooks/useColors"
 import { Tappable } from "./Tappable"
 import { Words } from "./Words"
@@ -35,11 +34,19 @@ export function TabBar({
               role="tab"
               aria-selected={focused}
               aria-label={
-                tabBarBadge ? `${title}, ${tabBarBadge} unread` : title
+                tabBarBadge ? `${title} ${tabBarBadge} unread` : title
               }
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
+              <Words
+                kind="small"
+                color={focused ? "accent" : "muted"}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
+                {title}
+              </Words>
               <View
                 style={[
                   styles.icon,
@@ -52,28 +59,16 @@ export function TabBar({
                   color: focused ? colors.accent : colors.muted,
                 })}
                 {!!tabBarBadge && (
-                  <Badge
-                    size={18}
-                    style={[
-                      styles.badge,
-                      {
-                        backgroundColor: colors.danger,
-                        color: colors.onAccent,
-                      },
-                    ]}
+                  <Words
+                    kind="small"
+                    color="onAccent"
+                    maxFontSizeMultiplier={1.2}
+                    style={[styles.badge, { backgroundColor: colors.danger }]}
                   >
                     {tabBarBadge}
-                  </Badge>
+                  </Words>
                 )}
               </View>
-              <Words
-                kind="small"
-                color={focused ? "accent" : "muted"}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}
-              >
-                {title}
-              </Words>
             </Tappable>
           )
         })}
@@ -88,11 +83,21 @@ const styles = StyleSheet.create({
   tab: {
     flex: 1,
     alignItems: "center",
-    justifyContent: "flex-start",
+    // The label comes first for a screen reader, and shows below the icon.
+    flexDirection: "column-reverse",
+    justifyContent: "flex-end",
     gap: 2,
     paddingVertical: 7,
   },
   icon: { paddingHorizontal: 16, paddingVertical: 3, borderRadius: 14 },
-  badge: { position: "absolute", top: -4, right: 4 },
+  badge: {
+    position: "absolute",
+    top: -4,
+    left: 30,
+    paddingHorizontal: 5,
+    borderRadius: 9,
+    overflow: "hidden",
+    flexShrink: 0,
+  },
   label: { textAlign: "center" },
 })

@@ -47,6 +47,7 @@ export function TextField<Form extends FieldValues>({
       <TextInput
         ref={ref}
         mode="outlined"
+        dense
         aria-label={label}
         aria-invalid={fieldState.invalid}
         error={fieldState.invalid}

@@ -22,7 +22,10 @@ export type Editor<Form extends FieldValues, Output = unknown> = {
 export function useEditor<Form extends FieldValues, Output>(
   schema: z.ZodType<Output, Form>,
   initial: NoInfer<Form>,
-  save: (output: Output) => Promise<unknown>
+  save: (
+    output: Output,
+    form: UseFormReturn<Form, unknown, Output>
+  ) => Promise<unknown>
 ): Editor<Form, Output> {
   const form = useForm<Form, unknown, Output>({
     resolver: zodResolver(schema),
@@ -34,7 +37,7 @@ export function useEditor<Form extends FieldValues, Output>(
       : []
 
   const { mutateAsync, isPending, error } = useMutation({
-    mutationFn: save,
+    mutationFn: (output: Output) => save(output, form),
     meta: { isForm: true },
     onError(failure) {
       for (const [name, message] of refusedFields(failure))

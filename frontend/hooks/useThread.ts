@@ -45,7 +45,7 @@ export function useComposer(
   const editor = useEditor(
     newMessageSchema,
     { body: draft },
-    async (message) => {
+    async (message, { getValues, reset }) => {
       const sent = getValues("body")
       storeMessage(kind, id, await rest.post<Message>(pathOf(thread), message))
       // Whatever was typed while it was on its way stays.
@@ -53,7 +53,7 @@ export function useComposer(
       reset({ body: typed.startsWith(sent) ? typed.slice(sent.length) : typed })
     }
   )
-  const { getValues, reset } = editor.form
+  const { getValues } = editor.form
 
   // A draft lives in the cache, so that it outlasts the screen and not the session.
   useEffect(() => {

@@ -27,10 +27,14 @@ export function myClaim(item: GiverItem): Claim | undefined {
   return item.claims.find((claim) => claim.isMine)
 }
 
-function claimsBadge(claims: Claim[]): Badge {
+function claimsBadge(claims: Claim[], left: number): Badge {
   const reserved = claims.filter((claim) => claim.status === "reserved")
   if (reserved.length === 0)
-    return { label: "Purchased", tone: "accent", icon: "check" }
+    return {
+      label: left > 0 ? `${unitsClaimed(claims)} purchased` : "Purchased",
+      tone: "accent",
+      icon: "check",
+    }
   const names = reserved.map((claim) => nameOf(claim.giver, claim.isMine))
   const who = names.length > 2 ? `${names.length} people` : names.join(" and ")
   return { label: `Reserved by ${who}`, tone: "amber", icon: "clock-outline" }
@@ -52,7 +56,7 @@ export function removalBadge({
 export function badgesOf(item: GiverItem): Badge[] {
   const { claims, quantity } = item
   const left = unitsLeft(item)
-  const taken = claims.length > 0 ? [claimsBadge(claims)] : []
+  const taken = claims.length > 0 ? [claimsBadge(claims, left)] : []
   if (item.isRemoved) return [removalBadge(item), ...taken]
   if (left < 0)
     return [

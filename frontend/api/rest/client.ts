@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query"
 import { errorSchema } from "@wishlist/contract"
-import axios, { type AxiosError, type AxiosRequestConfig } from "axios"
+import { create, type AxiosError, type AxiosRequestConfig } from "axios"
 import { endSession } from "@/api/auth/session"
 import { currentToken } from "@/api/auth/session-store"
 import { SERVER_URL } from "@/api/device/server-url"
@@ -10,7 +10,7 @@ import { probeServer, reportReachable } from "./connectivity"
 const TIMEOUT_MS = 15_000
 const UPLOAD_TIMEOUT_MS = 120_000
 
-const http = axios.create({
+const http = create({
   baseURL: SERVER_URL,
   timeout: TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
 import type { GiverItem, GiverList } from "@wishlist/contract"
 import { useCallback, type ReactElement } from "react"
+import { Divider } from "react-native-paper"
 import { LOCALE } from "@/api/device/locale"
-import { AddButton } from "@/components/AddButton"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
@@ -110,30 +110,33 @@ export function GiverView({ list }: GiverProps): ReactElement {
             look="plain"
             onPress={() => navigation.navigate("Chat", { id: list.id })}
           />
+          <Button
+            isCompact
+            label="Suggest item"
+            icon="plus"
+            look="plain"
+            onPress={suggest}
+          />
         </Wrap>
       </Block>
+      <Divider />
     </>
   )
 
   return (
-    <>
-      <ItemList
-        items={shown}
-        renderRow={renderRow}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon="lightbulb-outline"
-            title={
-              list.items.length > 0 ? "Everything is taken" : "No wishes yet"
-            }
-            message={`Have an idea? ${owner.displayName} will not see what you suggest.`}
-          >
-            <Button label="Suggest item" onPress={suggest} />
-          </EmptyState>
-        }
-      />
-      {shown.length > 0 && <AddButton label="Suggest item" onPress={suggest} />}
-    </>
+    <ItemList
+      items={shown}
+      renderRow={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="lightbulb-outline"
+          title={
+            list.items.length > 0 ? "Everything is taken" : "No wishes yet"
+          }
+          message={`Have an idea? ${owner.displayName} will not see what you suggest.`}
+        />
+      }
+    />
   )
 }
