@@ -182,6 +182,12 @@ create table chat_messages (
 );
 create index on chat_messages (list_id, position);
 
+-- Changes whenever what a giver would get for the list may have.
+create table list_revisions (
+  list_id uuid primary key references lists on delete cascade,
+  revision uuid not null default gen_random_uuid()
+);
+
 -- The name under which an assigned giver writes on their receiver's list. Only
 -- its holder can read the row, so no query ties "Secret giver" to a person.
 create table aliases (

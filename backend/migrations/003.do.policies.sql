@@ -110,9 +110,10 @@ create policy author on item_images
 
 -- Hidden from the owner. Claims are written by functions only.
 
-grant select on claims, claim_history, aliases to wishlist_caller;
+grant select on claims, claim_history, list_revisions, aliases to wishlist_caller;
 create policy givers on claims using (list_id in (select * from my_giving_lists()));
 create policy givers on claim_history using (list_id in (select * from my_giving_lists()));
+create policy givers on list_revisions using (list_id in (select * from my_giving_lists()));
 create policy own on aliases using (profile_id = me());
 
 grant select, insert (item_id, list_id, body) on comments to wishlist_caller;

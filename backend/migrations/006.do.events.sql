@@ -4,10 +4,17 @@
 create function announce(
   type text, scope uuid, subject uuid default null,
   is_hidden boolean default false, only_for uuid default null
-) returns void
-return pg_notify('wishlist', json_build_object(
-  'type', type, 'scope', scope, 'subject', subject, 'isHidden', is_hidden, 'onlyFor', only_for
-)::text);
+) returns void language plpgsql as $$
+begin
+  if type in ('item.changed', 'claim.changed', 'list.changed', 'member.joined', 'access.changed') then
+    update list_revisions set revision = default
+    -- Once per transaction.
+    where list_id = scope and xmin <> pg_current_xact_id()::xid;
+  end if;
+  perform pg_notify('wishlist', json_build_object(
+    'type', type, 'scope', scope, 'subject', subject, 'isHidden', is_hidden, 'onlyFor', only_for
+  )::text);
+end $$;
 
 -- A trigger's arguments: the event's type, then the columns of its scope and subject.
 create function announce_row() returns trigger

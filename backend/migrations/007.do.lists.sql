@@ -6,6 +6,7 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into list_members (list_id, profile_id, display_name, role)
   select new.id, id, display_name, 'owner' from profiles where id = new.owner_id;
+  insert into list_revisions (list_id) values (new.id);
   return null;
 end $$;
 create trigger seat_owner after insert on lists for each row execute function seat_owner();

@@ -88,6 +88,7 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   link linked_lists := coalesce(new, old);
 begin
+  perform announce('access.changed', link.list_id, is_hidden => true);
   perform announce('exchange.changed', link.exchange_id, only_for => link.profile_id);
   perform announce('exchange.changed', exchange_id, only_for => giver_id)
   from assignments where exchange_id = link.exchange_id and receiver_id = link.profile_id;
@@ -96,10 +97,16 @@ end $$;
 create trigger announce after insert or delete on linked_lists
   for each row execute function announce_link();
 
-create function end_access(list uuid, giver uuid) returns void language sql as $$
-  select drop_stranded_claims(list, giver);
-  select announce('access.changed', list, is_hidden => true);
-$$;
+-- An exchange's state decides who has its linked lists, and its budget shows on them.
+create function announce_access() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform announce('access.changed', list_id, is_hidden => true)
+  from (select list_id from linked_lists where exchange_id = new.id order by list_id) linked;
+  return null;
+end $$;
+create trigger announce_access after update on exchanges
+  for each row execute function announce_access();
 
 create function link_list(exchange uuid, list uuid) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -111,10 +118,11 @@ begin
     perform refuse(case when list in (select * from my_giving_lists())
       then 'owner_only' else 'not_found' end);
   end if;
-  delete from linked_lists where exchange_id = exchange and profile_id = me()
-  returning list_id into previous;
+  select list_id into previous from linked_lists where exchange_id = exchange and profile_id = me();
+  perform lock_list(previous);
+  delete from linked_lists where exchange_id = exchange and profile_id = me();
   insert into linked_lists select exchange, me(), list where list is not null;
-  perform end_access(previous, giver_id)
+  perform drop_stranded_claims(previous, giver_id)
   from assignments where exchange_id = exchange and receiver_id = me() and previous is not null;
 end $$;
 
@@ -135,13 +143,13 @@ declare
   ended list_access[] := array(select a from list_access a where exchange_id = exchange order by list_id);
   access list_access;
 begin
+  perform lock_list(list_id) from unnest(ended);
   update exchanges set state = next_state, drawn_at = case when next_state = 'closed' then drawn_at end
   where id = exchange;
   foreach access in array ended loop
-    perform lock_list(access.list_id);
     update aliases set is_kept = true
     where next_state = 'closed' and list_id = access.list_id and profile_id = access.profile_id;
-    perform end_access(access.list_id, access.profile_id);
+    perform drop_stranded_claims(access.list_id, access.profile_id);
   end loop;
 end $$;
 

@@ -28,13 +28,19 @@ return concat(
   case when is_mine(author, is_secret) then ',"isMine":true' else ',"isMine":false' end
 );
 
+-- The limit makes this one index lookup per row, however long the roster is.
+create function on_roster(list uuid, author uuid) returns table (display_name text) stable
+begin atomic
+  select display_name from list_members where list_id = list and profile_id = author limit 1;
+end;
+
 create view claim_replies with (security_invoker) as
   select c.id, c.position, c.list_id, c.item_id, c.giver_id, concat(
     '{"id":"', c.id, '","qty":', c.qty, ',"status":"', c.status, '",',
     byline_json('giver', c.giver_id, c.is_secret, m.display_name), '}'
   ) as json
   from claims c
-  left join list_members m on m.list_id = c.list_id and m.profile_id = c.giver_id;
+  left join on_roster(c.list_id, c.giver_id) m on true;
 
 -- A thread's id is its item's for comments and its list's for chat.
 create view message_replies with (security_invoker) as
@@ -47,7 +53,7 @@ create view message_replies with (security_invoker) as
     union all
     select id, position, list_id, list_id, author_id, is_secret, body, created_at from chat_messages
   ) t
-  left join list_members m on m.list_id = t.list_id and m.profile_id = t.author_id;
+  left join on_roster(t.list_id, t.author_id) m on true;
 
 create view notification_replies with (security_invoker) as
   select id, kind, created_at, json_build_object(
@@ -63,19 +69,21 @@ stable begin atomic
   select i.is_suggestion, i.sort, i.deleted_at is not null, i.json_fields,
     case when i.is_suggestion then ',"isSuggestion":true,' || (
       select byline_json('suggestedBy', i.created_by, i.is_secret, min(m.display_name))
-      from list_members m where m.list_id = list and m.profile_id = i.created_by
+      from on_roster(list, i.created_by) m
     ) else ',"isSuggestion":false' end
     || case when i.deleted_at is null then '' else ',"isRemoved":true' end
     || case when i.id in (
       select item_id from claim_history where list_id = list and action = 'purchase_lost'
     ) then ',"mayBeBought":true' else '' end
-    || coalesce(c.json, ',"claims":[]')
+    -- A map, built once. As a join, the plan for a usual list would be quadratic on a long one.
+    || coalesce((
+      select jsonb_object_agg(item_id::text, json) from (
+        select item_id, concat(',"claims":[', string_agg(json, ',' order by position), ']') as json
+        from claim_replies where list_id = list and (item is null or item_id = item)
+        group by item_id
+      ) by_item
+    ) ->> i.id::text, ',"claims":[]')
   from items i
-  left join (
-    select item_id, concat(',"claims":[', string_agg(json, ',' order by position), ']') as json
-    from claim_replies where list_id = list and (item is null or item_id = item)
-    group by item_id
-  ) c on c.item_id = i.id
   where i.list_id = list and (item is null or i.id = item);
 end;
 
@@ -87,7 +95,7 @@ begin
       byline_json('giver', h.giver_id, h.is_secret, m.display_name), '}'
     ), ',' order by h.position), ']')
     from (select * from claim_history where item_id = item order by position desc limit 50) h
-    left join list_members m on m.list_id = h.list_id and m.profile_id = h.giver_id
+    left join on_roster(h.list_id, h.giver_id) m on true
   );
 end $$;
 
@@ -106,21 +114,14 @@ begin
   );
 end $$;
 
--- The exchange in which the caller drew the list's owner, if any.
-create function my_exchange_json(list uuid) returns json language plpgsql stable as $$
-begin
-  return (
-    select json_build_object('id', e.id, 'budget', e.budget::text, 'currency', e.currency)
-    from my_access() a join exchanges e on e.id = a.exchange_id
-    where a.list_id = list order by e.drawn_at desc limit 1
-  );
-end $$;
-
 -- Null when the caller cannot see the list.
 create function list_json(list uuid) returns text language plpgsql stable as $$
 declare
   head text;
   is_owner boolean;
+  is_on_roster boolean;
+  drawn_in uuid[];
+  exchange json;
 begin
   select l.owner_id = me(), concat(
     '{"id":"', l.id, '","title":', to_json(l.title), ',"occasion":"', l.occasion,
@@ -139,16 +140,34 @@ begin
       from (select json_fields from items where list_id = list order by is_suggestion, sort) wishes
     );
   end if;
+
+  select bool_or(exchange_id is null), array_agg(exchange_id) filter (where exchange_id is not null)
+  into is_on_roster, drawn_in from my_access() where list_id = list;
+  if drawn_in is not null then
+    select json_build_object('id', id, 'budget', budget::text, 'currency', currency) into exchange
+    from exchanges where id = any (drawn_in) order by drawn_at desc limit 1;
+  end if;
   return (
-    select concat(head, ',"role":"participant","isOnRoster":',
-      exists (select from list_members where list_id = list and profile_id = me())::text,
-      ',"exchange":', coalesce(my_exchange_json(list), 'null'),
+    select concat(head, ',"role":"participant","isOnRoster":', is_on_roster::text,
+      ',"exchange":', coalesce(exchange, 'null'),
       ',"itemCount":', count(*) filter (where not is_removed), ',"items":[',
       string_agg(concat('{', json_fields, giver_fields, '}'), ','), ']}')
     from (select * from giver_items(list, null) order by is_suggestion, sort) gifts
   );
 end $$;
 
+-- The revision, a space, and the list, which is left out if the caller has that
+-- revision already. An owner has no revision, since it would count hidden writes.
+create function list_json_since(list uuid, known uuid) returns text language plpgsql stable as $$
+declare
+  latest uuid := (select revision from list_revisions where list_id = list);
+begin
+  if latest = known then
+    return latest || ' ';
+  end if;
+  return concat(latest, ' ') || list_json(list);
+end $$;
+
 grant select on claim_replies, message_replies, notification_replies to wishlist_caller;
-grant execute on function person_json, byline_json, giver_items, history_json, item_json,
-  my_exchange_json, list_json to wishlist_session, wishlist_caller;
+grant execute on function person_json, byline_json, on_roster, giver_items, history_json, item_json,
+  list_json, list_json_since to wishlist_session, wishlist_caller;

@@ -21,13 +21,6 @@ async function readList(
   return new JsonText(rows[0]?.json)
 }
 
-export async function openList(
-  caller: Caller,
-  id: string
-): Promise<JsonText<ListDetail>> {
-  return new JsonText(await caller.call<string | null>("list_json", id))
-}
-
 type SummaryRow = Omit<
   Extract<ListSummary, { role: "participant" }>,
   "role"

@@ -9,6 +9,8 @@ export type Call = <T = void>(name: string, ...args: unknown[]) => Promise<T>
 
 /** The holder of a token. Both ways in check it and apply the policies. */
 export type Caller = {
+  /** Tells this session from others. It is no token. */
+  key: string
   call: Call
   transaction<T>(work: (tables: Tables, me: string) => Promise<T>): Promise<T>
 }

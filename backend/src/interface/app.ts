@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto"
 import formbody from "@fastify/formbody"
-import helmet from "@fastify/helmet"
-import rateLimit, { normalizeIP } from "@fastify/rate-limit"
 import { LIMITS } from "@wishlist/contract"
 import fastify, {
   LogController,
@@ -14,15 +12,12 @@ import type { Settings } from "../settings"
 import { sendFailure } from "./failures"
 import { logRequests, serveHealth, serveMetrics } from "./observability"
 import { servePages } from "./pages"
-import { registerRoute, tokenOf } from "./register-route"
+import { protect } from "./protection"
+import { registerRoute } from "./register-route"
 import type { Route } from "./route"
 import { ROUTES } from "./routes"
 import { serveSocket } from "./socket/endpoint"
 import type { Hub } from "./socket/hub"
-
-const PER_SESSION_PER_MINUTE = 1200
-// Pages and sign-in, for a whole party behind one address.
-const PER_CLIENT_PER_MINUTE = 6000
 
 export type AppParts = {
   services: Services
@@ -30,52 +25,6 @@ export type AppParts = {
   log: FastifyBaseLogger
   settings: Settings
   webDir: string
-}
-
-async function protect(
-  app: FastifyInstance,
-  settings: Settings
-): Promise<void> {
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // React Native for Web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", "blob:", "data:"],
-        connectSrc: ["'self'", "blob:", "data:"],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-    // It would cut a social login's pop-up off from the page that opened it.
-    crossOriginOpenerPolicy: false,
-    strictTransportSecurity: settings.publicUrl?.startsWith("https:")
-      ? { includeSubDomains: false }
-      : false,
-  })
-
-  const silent = {
-    "x-ratelimit-limit": false,
-    "x-ratelimit-remaining": false,
-    "x-ratelimit-reset": false,
-  }
-  await app.register(rateLimit, {
-    // By session, so that a giver on the owner's network uses up nothing of the owner's.
-    keyGenerator: (request) =>
-      `${tokenOf(request) ?? ` ${normalizeIP(request.ip)}`}`,
-    max: (_request, key) =>
-      Math.ceil(
-        (key.startsWith(" ") ? PER_CLIENT_PER_MINUTE : PER_SESSION_PER_MINUTE) *
-          settings.rateLimitScale
-      ),
-    addHeaders: silent,
-    addHeadersOnExceeding: silent,
-    errorResponseBuilder: () => new Refusal("too_often"),
-  })
 }
 
 const BODY_READERS: Record<

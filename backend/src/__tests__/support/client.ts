@@ -12,7 +12,7 @@ export async function until(check, ms = 10_000) {
 }
 
 /** A REST client. `send` returns the whole reply; the verbs return the body and throw on a refusal. */
-export function clientFor(url, token) {
+export function clientFor(url, token = undefined) {
   async function send(method, path, body, headers = {}) {
     const isRaw = Buffer.isBuffer(body) || typeof body === "string"
     const response = await fetch(url + path, {
@@ -27,7 +27,7 @@ export function clientFor(url, token) {
         }),
         ...headers,
       },
-      body: isRaw ? body : JSON.stringify(body),
+      body: isRaw ? (body as string) : JSON.stringify(body),
     })
     const bytes = Buffer.from(await response.arrayBuffer())
     const isJson = response.headers.get("content-type")?.includes("json")
@@ -41,13 +41,15 @@ export function clientFor(url, token) {
           : undefined,
     }
   }
-  const verb = (method) => async (path, body) => {
-    const reply = await send(method, path, body)
-    if (reply.status < 400) return reply.body
-    throw new Error(
-      `${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`
-    )
-  }
+  const verb =
+    (method) =>
+    async (path, body = undefined) => {
+      const reply = await send(method, path, body)
+      if (reply.status < 400) return reply.body
+      throw new Error(
+        `${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`
+      )
+    }
   return {
     url,
     token,
@@ -58,7 +60,7 @@ export function clientFor(url, token) {
     patch: verb("PATCH"),
     delete: verb("DELETE"),
     /** Such as "409 already_reserved", or "201". */
-    async outcome(method, path, body) {
+    async outcome(method, path, body = undefined) {
       const reply = await send(method, path, body)
       return reply.status < 400
         ? `${reply.status}`
@@ -148,7 +150,7 @@ export function onlyInOrder(people) {
 export async function openSocket(url) {
   const socket = new WebSocket(`${url.replace("http", "ws")}/ws`)
   const frames = []
-  socket.on("message", (data) => frames.push(JSON.parse(data)))
+  socket.on("message", (data) => frames.push(JSON.parse(String(data))))
   const closed = new Promise((resolve) => socket.on("close", resolve))
   await once(socket, "open")
   socket.on("error", () => {})

@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process"
 import { randomUUID } from "node:crypto"
+import { once } from "node:events"
 import fs from "node:fs"
 import net from "node:net"
 import os from "node:os"
@@ -9,13 +10,13 @@ import { findPostgres } from "../../../../scripts/programs.mjs"
 
 export async function freePort() {
   const probe = net.createServer()
-  await new Promise((resolve) => probe.listen(0, "127.0.0.1", resolve))
-  const { port } = probe.address()
+  await once(probe.listen(0, "127.0.0.1"), "listening")
+  const { port } = probe.address() as net.AddressInfo
   await new Promise((resolve) => probe.close(resolve))
   return port
 }
 
-export async function runSql(url, text, values) {
+export async function runSql(url, text, values = []) {
   const client = new pg.Client(url)
   await client.connect()
   try {

@@ -6,7 +6,7 @@ export function picture(width = 64, height = 48, background = "#c0392b") {
 
 /** As a phone stores it: large, sideways and tagged with a place. */
 export function phonePhoto() {
-  const noise = { type: "gaussian", mean: 128, sigma: 30 }
+  const noise = { type: "gaussian", mean: 128, sigma: 30 } as const
   return sharp({
     create: {
       width: 4032,

@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process"
+import { spawn, type ChildProcess } from "node:child_process"
 import { once } from "node:events"
 import fs from "node:fs"
 import os from "node:os"
@@ -19,7 +19,7 @@ export const FROM_BUILD = [
 ]
 
 const folders = []
-const children = new Set()
+const children = new Set<ChildProcess>()
 
 /** Stops every process started here and removes every scratch folder. */
 export async function cleanUp() {
@@ -35,7 +35,8 @@ export function scratchFolder() {
   return folders.at(-1)
 }
 
-function launch(args, env, [program, ...programArgs]) {
+function launch(args, env, command) {
+  const [program, ...programArgs] = command
   const child = spawn(program, [...programArgs, ...args], {
     // Settings of the person running the tests must not point these at real data.
     env: {
@@ -86,7 +87,7 @@ export async function spawnServer(
         await until(() => /code is (\d{6})/.exec(output.stdout.slice(at)))
       )[1]
     },
-    stop(signal = "SIGTERM") {
+    stop(signal: NodeJS.Signals = "SIGTERM") {
       child.kill(signal)
       return ended
     },

@@ -28,6 +28,7 @@ export const RELATIONS = {
     "claim_replies",
     "claims",
     "comments",
+    "list_revisions",
     "message_replies",
   ],
   forbidden: [

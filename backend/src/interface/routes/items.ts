@@ -26,12 +26,10 @@ function imageRoute(url: string, size: keyof StoredImage): Route {
     reply: z.custom<Buffer>(),
     async handle({ caller, params, reply }) {
       const bytes = await readImage(caller, params.id, size)
-      reply
-        .type("image/webp")
-        .headers({
-          "cache-control": "private, max-age=604800",
-          vary: "authorization",
-        })
+      reply.type("image/webp").headers({
+        "cache-control": "private, max-age=604800",
+        vary: "authorization",
+      })
       return bytes
     },
   })

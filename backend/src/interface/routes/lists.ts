@@ -12,11 +12,11 @@ import {
   changeList,
   createList,
   deleteList,
-  openList,
   reorderList,
   summarizeLists,
 } from "../../application/lists"
 import { listMembers, removeMember } from "../../application/members"
+import { openList } from "../../application/open-list"
 import { byId, byMember, route, type Route } from "../route"
 
 export const listRoutes: Route[] = [

@@ -1,0 +1,63 @@
+import rateLimit, { normalizeIP } from "@fastify/rate-limit"
+import type { FastifyInstance } from "fastify"
+import helmet from "helmet"
+import { Refusal } from "../domain/refusal"
+import type { Settings } from "../settings"
+import { tokenOf } from "./register-route"
+
+const PER_SESSION_PER_MINUTE = 1200
+// Pages and sign-in, for a whole party behind one address.
+const PER_CLIENT_PER_MINUTE = 6000
+// No token holds a space.
+const SIGNED_OUT = "signed out "
+
+export async function protect(
+  app: FastifyInstance,
+  settings: Settings
+): Promise<void> {
+  // Built once. Fastify's plugin for it parses these options on every request.
+  const addHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React Native for Web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", "blob:", "data:"],
+        connectSrc: ["'self'", "blob:", "data:"],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // It would cut a social login's pop-up off from the page that opened it.
+    crossOriginOpenerPolicy: false,
+    strictTransportSecurity: settings.publicUrl?.startsWith("https:")
+      ? { includeSubDomains: false }
+      : false,
+  })
+  app.addHook("onRequest", (request, reply, done) =>
+    addHeaders(request.raw, reply.raw, () => done())
+  )
+
+  const silent = {
+    "x-ratelimit-limit": false,
+    "x-ratelimit-remaining": false,
+    "x-ratelimit-reset": false,
+  }
+  await app.register(rateLimit, {
+    // By session, so that a giver on the owner's network uses up nothing of the owner's.
+    keyGenerator: (request) =>
+      tokenOf(request) ?? `${SIGNED_OUT}${normalizeIP(request.ip)}`,
+    max: (_request, key) =>
+      Math.ceil(
+        (key.startsWith(SIGNED_OUT)
+          ? PER_CLIENT_PER_MINUTE
+          : PER_SESSION_PER_MINUTE) * settings.rateLimitScale
+      ),
+    addHeaders: silent,
+    addHeadersOnExceeding: silent,
+    errorResponseBuilder: () => new Refusal("too_often"),
+  })
+}
