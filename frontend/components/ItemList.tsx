@@ -33,7 +33,8 @@ export function ItemList<Item extends { id: string }>({
         )
       }
       initialNumToRender={12}
-      maxToRenderPerBatch={6}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       windowSize={7}
       contentContainerStyle={styles.content}
     />

@@ -7,24 +7,22 @@ import Sortable from "react-native-sortables"
 import { TOUCH_TARGET } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
 import { Icon } from "./Icon"
-import { WishRow } from "./WishRow"
+import { Row } from "./Row"
 
 type SortableWishesProps = {
   items: OwnerItem[]
   onMove(itemId: string, toIndex: number): void
-  onMenu(item: OwnerItem): void
 }
 
 export function SortableWishes({
   items,
   onMove,
-  onMenu,
 }: SortableWishesProps): ReactElement {
   const colors = useColors()
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <Animated.ScrollView ref={scrollRef}>
+      <Animated.ScrollView ref={scrollRef} tabIndex={0}>
         <Sortable.Grid
           customHandle
           data={items}
@@ -38,9 +36,9 @@ export function SortableWishes({
           }
           renderItem={({ item }) => (
             <View style={{ backgroundColor: colors.ground }}>
-              <WishRow
-                item={item}
-                onMenu={() => onMenu(item)}
+              <Row
+                testID="item"
+                title={item.title}
                 trailing={
                   <Sortable.Handle>
                     <View testID="drag-handle" style={styles.handle}>

@@ -1,5 +1,5 @@
 import type { OwnerItem } from "@wishlist/contract"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { ItemFacts } from "./ItemFacts"
 import { Photo } from "./Photo"
 import { Row } from "./Row"
@@ -7,9 +7,8 @@ import { Wrap } from "./Wrap"
 
 type WishRowProps = {
   item: OwnerItem
-  trailing?: ReactNode
-  onPress?(): void
-  onMenu?(): void
+  onPress(): void
+  onMenu(): void
 }
 
 /** A wish as its owner sees it. */

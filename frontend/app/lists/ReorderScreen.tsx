@@ -5,19 +5,11 @@ import { Loaded } from "@/components/Loaded"
 import { SortableWishes } from "@/components/SortableWishes"
 import { StackScreen } from "@/components/StackScreen"
 import { useKnownList } from "@/hooks/useLists"
-import { showMenu } from "@/hooks/useOverlays"
 import { useReorder } from "@/hooks/useReorder"
 import type { ScreenFor } from "../routes"
 
 function Wishes({ list }: { list: ListDetail }): ReactElement {
-  const { move, movesFor } = useReorder(list)
-  return (
-    <SortableWishes
-      items={list.items}
-      onMove={move}
-      onMenu={(item) => showMenu(item.title, movesFor(item))}
-    />
-  )
+  return <SortableWishes items={list.items} onMove={useReorder(list).move} />
 }
 
 /** A screen of its own, since dragging needs every row drawn and the list draws only those in view. */
