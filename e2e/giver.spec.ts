@@ -174,6 +174,9 @@ test("To buy gathers claims by date and ticks them off, and only shared lists sh
     "1 of 1 taken",
     "1 of 2 taken · 1 purchased",
   ])
+  await expect.poll(() => server.hub.byScope.has(list.id)).toBe(true)
+  await anna.post("/items", { listId: list.id, title: "Lamp" })
+  await expect(text(page, "1 of 3 taken")).toBeVisible()
 })
 
 test("a shop link opens with no referrer", async ({ server, visit }) => {

@@ -18,5 +18,9 @@ module.exports = {
   globalTeardown: "<rootDir>/app/__tests__/support/stop-server.js",
   // With a cold cache, a first render takes a while.
   testTimeout: 90_000,
-  projects: ["ios", "android"].map((platform) => ({ ...shared, displayName: platform, preset: `jest-expo/${platform}` })),
+  projects: ["ios", "android"].map((platform) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+  })),
 }

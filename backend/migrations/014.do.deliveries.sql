@@ -29,17 +29,19 @@ declare
   involved uuid[] := authors || array(select profile_id from aliases where id = any (authors));
 begin
   return query
-  with members as (
-    select profile_id, role = 'owner' as is_owner from list_access where list_id = scope
-    union select profile_id, false from exchange_members where exchange_id = scope
-    union select id, false from profiles where id = scope
-  ), listening as (
-    select l.seat::int, m.profile_id,
-      not (is_hidden and m.is_owner) and m.profile_id = coalesce(only_for, m.profile_id) as is_told,
-      case when m.is_owner or m.profile_id = any (involved) then m.profile_id end as individual
-    from unnest(listeners) with ordinality as l (id, seat)
-    join sessions s on s.id = l.id and s.expires_at > now()
-    join members m on m.profile_id = s.profile_id
+  with listening as (
+    select l.seat::int, s.profile_id,
+      not (is_hidden and m.is_owner) and s.profile_id = coalesce(only_for, s.profile_id) as is_told,
+      case when m.is_owner or s.profile_id = any (involved) then s.profile_id end as individual
+    from unnest(listeners) with ordinality as l (id, seat),
+    -- The limits make these index lookups per listener, whatever the statistics say.
+    lateral (select profile_id from sessions where id = l.id and expires_at > now() limit 1) s,
+    lateral (
+      select role = 'owner' as is_owner from list_access where list_id = scope and profile_id = s.profile_id
+      union all select false from exchange_members where exchange_id = scope and profile_id = s.profile_id
+      union all select false where s.profile_id = scope
+      limit 1
+    ) m
   )
   select (array_agg(l.profile_id))[1], l.is_told, array_agg(l.seat)
   from listening l group by l.is_told, l.individual;

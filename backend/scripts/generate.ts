@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process"
 import fs from "node:fs"
-import { createLogger } from "../src/infrastructure/logger"
+import { jsonLogger } from "../src/infrastructure/logger"
 import { migrate } from "../src/infrastructure/database/migrate"
 import { openEngine } from "../src/infrastructure/database/open"
 import { openApiDocument, routeTable } from "./openapi"
@@ -23,10 +23,7 @@ fs.writeFileSync(
 
 const url = process.env.DATABASE_URL
 if (url) {
-  const engine = await openEngine(
-    { kind: "postgres", url },
-    createLogger("warn")
-  )
+  const engine = await openEngine({ kind: "postgres", url }, jsonLogger("warn"))
   await migrate(engine.pool)
   await engine.close()
   execFileSync("kysely-codegen", {

@@ -8,7 +8,7 @@ import { createDatabase } from "./infrastructure/database/database"
 import type { Engine } from "./infrastructure/database/engine"
 import { migrate } from "./infrastructure/database/migrate"
 import { openEngine } from "./infrastructure/database/open"
-import { createLogger } from "./infrastructure/logger"
+import { jsonLogger } from "./infrastructure/logger"
 import { printMail, smtpMailer } from "./infrastructure/mail"
 import { buildApp } from "./interface/app"
 import { SOCIAL_CALLBACK_PATH } from "./interface/routes/sign-in"
@@ -115,7 +115,7 @@ export async function startServer(
   settings: Settings,
   overrides: Overrides = {}
 ): Promise<Server> {
-  const log = overrides.log ?? createLogger(settings.logLevel)
+  const log = overrides.log ?? jsonLogger(settings.logLevel)
   const engine = await openEngine(settings.storage, log)
   try {
     return await serve(engine, settings, log, overrides)

@@ -21,7 +21,7 @@ export function startWebServer(env) {
 
 export const test = base.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
+    // Playwright reads a fixture's needs from the pattern, so it has to be there.
     async ({}, provide) => {
       const server = await startWebServer()
       await provide(server)

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
+import { Platform } from "react-native"
 import { enableScreens } from "react-native-screens"
 import { Icon, type IconName } from "@/components/Icon"
 import { TabBar } from "@/components/TabBar"
@@ -14,8 +15,8 @@ import { ToBuyScreen } from "./lists/ToBuyScreen"
 import type { TabRoutes } from "./routes"
 import { SettingsScreen } from "./settings/SettingsScreen"
 
-// On the web too, where the tabs behind the open one would otherwise take keyboard focus.
-enableScreens()
+// Phones do this by default. Without it, the tabs behind the open one would take keyboard focus.
+if (Platform.OS === "web") enableScreens()
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 

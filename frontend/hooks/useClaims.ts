@@ -12,7 +12,7 @@ import { storeMyClaim } from "@/api/cache/updates"
 import { hasCode } from "@/api/rest/api-error"
 import { rest } from "@/api/rest/client"
 import { myClaim, unitsLeft } from "@/utils/giftState"
-import { useFocusQuery } from "./useFocusQuery"
+import { useOverview } from "./useOverview"
 import { askFirst, showMenu, type MenuAction } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
@@ -149,5 +149,9 @@ export function useClaimActions(item: GiverItem): {
 }
 
 export function useOwnClaims(): UseQueryResult<OwnClaim[]> {
-  return useFocusQuery(keys.claims, () => rest.get<OwnClaim[]>("/claims"))
+  return useOverview(
+    keys.claims,
+    () => rest.get<OwnClaim[]>("/claims"),
+    ({ list }) => `list:${list.id}`
+  )
 }

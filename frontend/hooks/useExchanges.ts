@@ -14,13 +14,15 @@ import { rest } from "@/api/rest/client"
 import { exchangeFormSchema, type ExchangeForm } from "@/utils/formSchemas"
 import { amountForEditing } from "@/utils/money"
 import { useEditor, type Editor } from "./useEditor"
-import { useFocusQuery } from "./useFocusQuery"
+import { useOverview } from "./useOverview"
 import { useTopic } from "./useLive"
 import { useWrite } from "./useWrite"
 
 export function useExchanges(): UseQueryResult<ExchangeSummary[]> {
-  return useFocusQuery(keys.exchanges, () =>
-    rest.get<ExchangeSummary[]>("/exchanges")
+  return useOverview(
+    keys.exchanges,
+    () => rest.get<ExchangeSummary[]>("/exchanges"),
+    ({ id }) => `exchange:${id}`
   )
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { InboxEntry } from "@wishlist/contract"
 import { useEffect, useEffectEvent } from "react"
-import { keys } from "@/api/cache/keys"
+import { keys, OVERVIEWS } from "@/api/cache/keys"
 import { patch, refresh } from "@/api/cache/query-client"
 import { pushService } from "@/api/push/push-service"
 import { rest } from "@/api/rest/client"
@@ -58,8 +58,7 @@ export function usePushHandling(): void {
         if (wasTapped) return open(entry)
         if (entry.kind === "chat_message" || entry.kind === "comment_added")
           return
-        for (const key of [keys.lists, keys.claims, keys.exchanges])
-          void refresh(key)
+        for (const key of OVERVIEWS) void refresh(key)
       }),
     []
   )

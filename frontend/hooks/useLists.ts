@@ -13,14 +13,14 @@ import { storeList } from "@/api/cache/updates"
 import { rest } from "@/api/rest/client"
 import { fetchList, fetchLists } from "@/api/rest/list-queries"
 import { useEditor, type Editor } from "./useEditor"
-import { useFocusQuery } from "./useFocusQuery"
+import { useOverview } from "./useOverview"
 import { useTopic } from "./useLive"
 import { askFirst } from "./useOverlays"
 import { useMyId } from "./useProfile"
 import { useWrite } from "./useWrite"
 
 export function useLists(): UseQueryResult<ListSummary[]> {
-  return useFocusQuery(keys.lists, fetchLists)
+  return useOverview(keys.lists, fetchLists, ({ id }) => `list:${id}`)
 }
 
 export function useLiveList(id: string): UseQueryResult<ListDetail> {
@@ -64,7 +64,7 @@ type ListHead = Pick<ListSummary, "id" | "title">
 
 /** An editor passes its own way of leaving, which lifts its guard first. */
 export function useListExits(leave = (go: () => void): void => go()): {
-  deleteList(list: ListHead): void
+  discardList(list: ListHead): void
   leaveList(list: ListHead): void
 } {
   const navigation = useNavigation()
@@ -86,7 +86,7 @@ export function useListExits(leave = (go: () => void): void => go()): {
   }
 
   return {
-    deleteList: ({ id, title }) =>
+    discardList: ({ id, title }) =>
       askFirst(
         {
           title: "Delete this list?",

@@ -7,6 +7,7 @@ import {
 } from "@wishlist/contract"
 import { z } from "zod"
 import { readPrice } from "./readPrice"
+import { titleOfLink } from "./words"
 
 // Each form turns what was typed into the API's input, and leaves the rules to the contract.
 
@@ -29,7 +30,10 @@ export function splitSharedText({
   if (!shared) return { title, url }
   return {
     url: shared.url,
-    title: url.trim() && title.trim() ? title : shared.rest,
+    title:
+      url.trim() && title.trim()
+        ? title
+        : shared.rest || titleOfLink(shared.url),
   }
 }
 

@@ -15,7 +15,7 @@ export async function roleOn(tables: Tables, listId: string): Promise<Role> {
   return found(list).isOwner ? "owner" : "participant"
 }
 
-export async function requireOwner(
+export async function requireListOwner(
   tables: Tables,
   listId: string
 ): Promise<void> {

@@ -10,7 +10,7 @@ import {
 import { sql } from "kysely"
 import { found, Refusal, refuseAtLimit } from "../domain/refusal"
 import { newInviteCode } from "../domain/secrets"
-import { requireOrganizer, requireOwner } from "./access"
+import { requireOrganizer, requireListOwner } from "./access"
 import type { Caller, Services, Tables } from "./ports"
 import { countTry, type Counted } from "./throttle"
 
@@ -24,7 +24,7 @@ async function liveInvites(
   tables: Tables,
   { targetType, targetId }: InviteTarget
 ): Promise<InviteRow[]> {
-  await (targetType === "list" ? requireOwner : requireOrganizer)(
+  await (targetType === "list" ? requireListOwner : requireOrganizer)(
     tables,
     targetId
   )
@@ -48,7 +48,7 @@ export async function listInvites(
   return invites.map((invite) => withUrl(services, invite))
 }
 
-export function createInvite(
+export function issueInvite(
   services: Services,
   caller: Caller,
   { days = DEFAULT_INVITE_DAYS, ...target }: NewInvite
@@ -77,7 +77,7 @@ export function createInvite(
   })
 }
 
-export function revokeInvite(caller: Caller, typed: string): Promise<void> {
+export function withdrawInvite(caller: Caller, typed: string): Promise<void> {
   return caller.transaction(async (tables) => {
     found(
       await tables

@@ -7,7 +7,7 @@ import {
 } from "@wishlist/contract"
 import { sql } from "kysely"
 import { Refusal, refuseAtLimit } from "../domain/refusal"
-import { lockList, requireOwner } from "./access"
+import { lockList, requireListOwner } from "./access"
 import { JsonText } from "./json-text"
 import type { Caller, Tables } from "./ports"
 
@@ -59,7 +59,7 @@ export function summarizeLists(caller: Caller): Promise<ListSummary[]> {
   })
 }
 
-export function createList(
+export function addWishList(
   caller: Caller,
   fields: NewList
 ): Promise<JsonText<ListDetail>> {
@@ -85,7 +85,7 @@ export function changeList(
   change: ListChange
 ): Promise<JsonText<ListDetail>> {
   return caller.transaction(async (tables) => {
-    await requireOwner(tables, id)
+    await requireListOwner(tables, id)
     await tables
       .updateTable("lists")
       .set({ ...change, updatedAt: sql`now()` })
@@ -95,9 +95,9 @@ export function changeList(
   })
 }
 
-export function deleteList(caller: Caller, id: string): Promise<void> {
+export function discardList(caller: Caller, id: string): Promise<void> {
   return caller.transaction(async (tables) => {
-    await requireOwner(tables, id)
+    await requireListOwner(tables, id)
     await lockList(tables, id)
     await tables.deleteFrom("lists").where("id", "=", id).execute()
   })
@@ -109,7 +109,7 @@ export function reorderList(
   itemIds: string[]
 ): Promise<void> {
   return caller.transaction(async (tables) => {
-    await requireOwner(tables, id)
+    await requireListOwner(tables, id)
     await lockList(tables, id)
     const wishes = await tables
       .selectFrom("items")

@@ -6,7 +6,7 @@ function describeError(error: Error & Record<string, unknown>): object {
   return routine ? { name, code, routine, constraint } : { name, code, stack }
 }
 
-export function createLogger(level: string): Logger {
+export function jsonLogger(level: string): Logger {
   return pino(
     { level, base: undefined, serializers: { err: describeError } },
     // Buffered, since a write per request would cost more than some requests do.

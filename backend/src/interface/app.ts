@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto"
-import formbody from "@fastify/formbody"
 import { LIMITS } from "@wishlist/contract"
 import fastify, {
   LogController,
@@ -9,12 +8,12 @@ import fastify, {
 import type { Services } from "../application/ports"
 import { Refusal } from "../domain/refusal"
 import type { Settings } from "../settings"
+import { BODY_READERS } from "./body-readers"
 import { sendFailure } from "./failures"
 import { logRequests, serveHealth, serveMetrics } from "./observability"
 import { servePages } from "./pages"
 import { protect } from "./protection"
 import { registerRoute } from "./register-route"
-import type { Route } from "./route"
 import { ROUTES } from "./routes"
 import { serveSocket } from "./socket/endpoint"
 import type { Hub } from "./socket/hub"
@@ -25,42 +24,6 @@ export type AppParts = {
   log: FastifyBaseLogger
   settings: Settings
   webDir: string
-}
-
-const BODY_READERS: Record<
-  NonNullable<Route["consumes"]> | "json",
-  (app: FastifyInstance) => unknown
-> = {
-  json(app) {
-    // Many clients send a JSON content type with no body.
-    const parseJson = app.getDefaultJsonParser("error", "error")
-    app.addContentTypeParser<string>(
-      "application/json",
-      { parseAs: "string" },
-      (request, text, done) =>
-        text ? parseJson(request, text, done) : done(null)
-    )
-    app.addContentTypeParser<string>(
-      "*",
-      { parseAs: "string" },
-      (_request, text, done) =>
-        done(
-          text
-            ? new Refusal(
-                "invalid_input",
-                "Send JSON, with Content-Type: application/json."
-              )
-            : null
-        )
-    )
-  },
-  image: (app) =>
-    app.addContentTypeParser(
-      "*",
-      { parseAs: "buffer" },
-      (_request, bytes, done) => done(null, bytes)
-    ),
-  form: (app) => app.register(formbody),
 }
 
 export async function buildApp({

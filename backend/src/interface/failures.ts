@@ -15,10 +15,7 @@ function asRefusal(
   if (statusCode === 403 || statusCode === 404 || statusCode === 414)
     return new Refusal("not_found")
   if (statusCode < 500)
-    return new Refusal(
-      "invalid_input",
-      "The request could not be read. Send valid JSON."
-    )
+    return new Refusal("invalid_input", "The request could not be read.")
   request.log.error({ err: error }, "request failed")
   return new Refusal("server_fault")
 }

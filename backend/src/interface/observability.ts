@@ -24,7 +24,7 @@ export function logRequests(app: FastifyInstance): void {
 export function serveHealth(app: FastifyInstance, database: Database): void {
   app.get(
     "/healthz",
-    { config: { rateLimit: false } },
+    { exposeHeadRoute: true, config: { rateLimit: false } },
     async (_request, reply) => {
       await database.call("me")
       return reply.header("cache-control", "no-store").send({ status: "ok" })

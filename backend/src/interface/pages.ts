@@ -24,6 +24,8 @@ export async function servePages(
     },
   })
   for (const url of PAGE_ROOTS.flatMap((name) => [`/${name}`, `/${name}/*`])) {
-    app.get(url, (_request, reply) => reply.sendFile("index.html"))
+    app.get(url, { exposeHeadRoute: true }, (_request, reply) =>
+      reply.sendFile("index.html")
+    )
   }
 }

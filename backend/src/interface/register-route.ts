@@ -6,8 +6,8 @@ import { JsonText } from "../application/json-text"
 import type { Caller, Services } from "../application/ports"
 import { Refusal } from "../domain/refusal"
 import { statusesOf, type Route } from "./route"
+import { reserveUploadRoom } from "./upload-room"
 
-const LARGE_BODIES_AT_ONCE = 2
 const LARGE_BODIES_PER_MINUTE = 60
 
 export function tokenOf(request: FastifyRequest): string | undefined {
@@ -18,6 +18,7 @@ function parse<T>(
   schema: z.ZodType<T> | undefined,
   input: unknown
 ): T | undefined {
+  if (schema && input instanceof Refusal) throw input
   const result = schema?.safeParse(input ?? {})
   if (!result?.error) return result?.data
   const fields = messagesByField(result.error)
@@ -30,7 +31,6 @@ export function registerRoute(
   route: Route
 ): void {
   const status = statusesOf(route)[0]!
-  const largeBodies = new Map<string, number>()
 
   function callerOf(request: FastifyRequest): Caller {
     const token = tokenOf(request)
@@ -53,20 +53,11 @@ export function registerRoute(
     })
   }
 
-  // Bounds the memory that one session can fill.
   async function admitLargeBody(
     request: FastifyRequest,
     reply: FastifyReply
   ): Promise<void> {
-    const token = tokenOf(request) ?? ""
-    const count = largeBodies.get(token) ?? 0
-    if (count >= LARGE_BODIES_AT_ONCE) throw new Refusal("too_often")
-    largeBodies.set(token, count + 1)
-    reply.raw.once("close", () => {
-      const left = largeBodies.get(token)! - 1
-      if (left > 0) largeBodies.set(token, left)
-      else largeBodies.delete(token)
-    })
+    reserveUploadRoom(tokenOf(request) ?? "", request, reply)
     await checkAccess(request)
   }
 

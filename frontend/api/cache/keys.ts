@@ -18,3 +18,6 @@ export const keys = {
   exclusions: (id: string): QueryKey => ["exchange", id, "exclusions"],
   invites: (targetId: string): QueryKey => ["invites", targetId],
 } as const
+
+/** What the tabs show across lists and exchanges. */
+export const OVERVIEWS = [keys.lists, keys.claims, keys.exchanges]

@@ -1,5 +1,5 @@
 import type { ServerFrame } from "@wishlist/contract"
-import { keys } from "@/api/cache/keys"
+import { keys, OVERVIEWS } from "@/api/cache/keys"
 import { refresh } from "@/api/cache/query-client"
 import { dropItem, storeItem, storeMessage } from "@/api/cache/updates"
 import { pushService } from "@/api/push/push-service"
@@ -10,7 +10,9 @@ export function applyFrame(frame: ServerFrame): void {
     case "subscribed":
     case "denied": {
       const [kind, id] = frame.topic.split(":")
-      return void refresh(kind === "inbox" ? keys.inbox : [kind, id])
+      const missed =
+        kind === "inbox" ? [keys.inbox, ...OVERVIEWS] : [[kind, id]]
+      return missed.forEach((key) => void refresh(key))
     }
     case "claim.changed":
     case "item.changed":

@@ -22,8 +22,8 @@ export class LiveConnection {
   private hasHeard = false
   private failures = 0
   private timer: ReturnType<typeof setTimeout> | undefined
-  /** How many screens want each topic. */
-  private readonly wanted = new Map<Topic, number>()
+  /** Each topic, with the screens that want it. */
+  private readonly wanted = new Map<Topic, Set<{ onEvent?(): void }>>()
 
   constructor(private readonly options: LiveOptions) {}
 
@@ -49,12 +49,14 @@ export class LiveConnection {
   }
 
   /** Returns a function that ends this subscription. */
-  subscribe(topic: Topic): () => void {
-    this.wanted.set(topic, (this.wanted.get(topic) ?? 0) + 1)
+  subscribe(topic: Topic, onEvent?: () => void): () => void {
+    const subscriber = { onEvent }
+    const subscribers = this.wanted.get(topic) ?? new Set()
+    this.wanted.set(topic, subscribers.add(subscriber))
     if (this.isReady) this.send({ type: "subscribe", topic })
     return () => {
-      const left = this.wanted.get(topic)! - 1
-      if (left > 0) return void this.wanted.set(topic, left)
+      subscribers.delete(subscriber)
+      if (subscribers.size > 0) return
       this.wanted.delete(topic)
       if (this.isReady) this.send({ type: "unsubscribe", topic })
     }
@@ -73,6 +75,8 @@ export class LiveConnection {
         this.send({ type: "subscribe", topic })
     }
     this.options.onFrame(frame)
+    if (!("topic" in frame) || frame.type === "subscribed") return
+    for (const { onEvent } of this.wanted.get(frame.topic) ?? []) onEvent?.()
   }
 
   // A connection that dies in a tunnel never reports a close.

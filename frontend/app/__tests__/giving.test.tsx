@@ -6,7 +6,14 @@ import * as Notifications from "expo-notifications"
 import { getItemAsync } from "expo-secure-store"
 import * as giftState from "@/utils/giftState"
 import { FakeSocket } from "./support/fake-socket"
-import { codeFor, family, launch, newAddress, press, type } from "./support/phone"
+import {
+  codeFor,
+  family,
+  launch,
+  newAddress,
+  press,
+  type,
+} from "./support/phone"
 
 jest.mock("@/utils/giftState", () => {
   const real = jest.requireActual("@/utils/giftState")
@@ -37,22 +44,35 @@ test("an invite link leads through sign-in to a reservation, and asks to notify 
   expect((await clara.api.get(`/items/${items[0].id}`)).claims).toHaveLength(1)
 
   const { token } = JSON.parse(await getItemAsync("session"))
-  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token)
+  expect(
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
+  ).not.toContain(token)
 })
 
 test("one claim redraws one row", async () => {
   const { ben, clara, list, items } = await family(["Mug", "Book", "Lamp"])
   await launch(ben, `list/${list.id}`)
   await screen.findByText("Lamp")
-  expect(FakeSocket.latest.sent).toContainEqual({ type: "subscribe", topic: `list:${list.id}` })
+  expect(FakeSocket.latest.sent).toContainEqual({
+    type: "subscribe",
+    topic: `list:${list.id}`,
+  })
 
   const itemId = items[1].id
   await clara.api.post(`/items/${itemId}/claims`, {})
   const item = await ben.api.get(`/items/${itemId}`)
   giftState.badgesOf.mockClear()
-  await emit({ type: "claim.changed", topic: `list:${list.id}`, listId: list.id, itemId, item })
+  await emit({
+    type: "claim.changed",
+    topic: `list:${list.id}`,
+    listId: list.id,
+    itemId,
+    item,
+  })
   await screen.findByText("Reserved by Clara")
-  expect(giftState.badgesOf.mock.calls.map(([{ title }]) => title)).toEqual(["Book"])
+  expect(giftState.badgesOf.mock.calls.map(([{ title }]) => title)).toEqual([
+    "Book",
+  ])
 })
 
 test("the loser of a race sees the winner, with no event to tell them", async () => {
@@ -69,7 +89,9 @@ test("when the network goes, a write is blocked with a toast", async () => {
   const { ben, list } = await family()
   await launch(ben, `list/${list.id}`)
   await screen.findByText("Free")
-  const probe = jest.spyOn(jest.requireActual("axios"), "get").mockReturnValue(new Promise(() => {}))
+  const probe = jest
+    .spyOn(jest.requireActual("axios"), "get")
+    .mockReturnValue(new Promise(() => {}))
   act(() => addNetworkStateListener.mock.lastCall[0]({ isConnected: false }))
   await press("Reserve Mug")
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen()
@@ -77,37 +99,66 @@ test("when the network goes, a write is blocked with a toast", async () => {
   probe.mockRestore()
 })
 
-test.each([true, false])("with notifications granted: %s, an entry reaches the inbox", async (granted) => {
-  const { anna, ben, items } = await family()
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted })
-  await ben.api.post(`/items/${items[0].id}/claims`, {})
-  await launch(ben, "my/inbox")
-  await screen.findByText("Nothing new")
-  await anna.api.patch(`/items/${items[0].id}`, { title: "Cup" })
-  const [notification] = await ben.api.get("/notifications")
-  await emit({ type: "notification.added", topic: `inbox:${ben.id}`, notification })
+test.each([true, false])(
+  "with notifications granted: %s, an entry reaches the inbox",
+  async (granted) => {
+    const { anna, ben, items } = await family()
+    Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted })
+    await ben.api.post(`/items/${items[0].id}/claims`, {})
+    await launch(ben, "my/inbox")
+    await screen.findByText("Nothing new")
+    await anna.api.patch(`/items/${items[0].id}`, { title: "Cup" })
+    const [notification] = await ben.api.get("/notifications")
+    await emit({
+      type: "notification.added",
+      topic: `inbox:${ben.id}`,
+      notification,
+    })
 
-  await screen.findByRole("tab", { name: "Inbox 1 unread" })
-  const shown = Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.body)
-  expect(shown).toEqual(granted ? ["There is something new in your inbox."] : [])
+    await screen.findByRole("tab", { name: "Inbox 1 unread" })
+    const shown = Notifications.scheduleNotificationAsync.mock.calls.map(
+      ([{ content }]) => content.body
+    )
+    expect(shown).toEqual(
+      granted ? ["There is something new in your inbox."] : []
+    )
 
-  if (granted) act(() => globalThis.tapNotification({ notification: { request: { identifier: notification.id } } }))
-  else await press(/was changed/)
-  expect(await screen.findByRole("heading", { name: "Cup" })).toBeOnTheScreen()
-})
+    if (granted)
+      act(() =>
+        globalThis.tapNotification({
+          notification: { request: { identifier: notification.id } },
+        })
+      )
+    else await press(/was changed/)
+    expect(
+      await screen.findByRole("heading", { name: "Cup" })
+    ).toBeOnTheScreen()
+  }
+)
 
 test.each([
   ["signing out", () => press("Sign out")],
-  ["a refused token", (ben) => ben.api.delete("/auth/session").then(() => act(() => FakeSocket.latest.drop(4401)))],
+  [
+    "a refused token",
+    (ben) =>
+      ben.api
+        .delete("/auth/session")
+        .then(() => act(() => FakeSocket.latest.drop(4401))),
+  ],
 ])("%s wipes keychain, cache, images and socket", async (_name, end) => {
   const { ben } = await family()
   await launch(ben, "my/settings")
   await screen.findByText("Signed in as")
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([`cache.${ben.id}`]))
+  await waitFor(async () =>
+    expect(await AsyncStorage.getAllKeys()).toEqual([`cache.${ben.id}`])
+  )
   await end(ben)
 
   await screen.findByLabelText("E-mail")
-  expect([await getItemAsync("session"), await AsyncStorage.getAllKeys()]).toEqual([null, []])
+  expect([
+    await getItemAsync("session"),
+    await AsyncStorage.getAllKeys(),
+  ]).toEqual([null, []])
   expect(Image.clearDiskCache).toHaveBeenCalled()
   expect(FakeSocket.all.every(({ isClosed }) => isClosed)).toBe(true)
 })

@@ -5,7 +5,8 @@ import { addEventListener } from "expo-linking"
 import { KeyboardAvoidingView, Modal, Share } from "react-native"
 import { family, launch, press, signUp, type } from "./support/phone"
 
-const ONE_PIXEL = "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg=="
+const ONE_PIXEL =
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg=="
 
 test("25 December, picked in Berlin, is saved as 25 December", async () => {
   const anna = await signUp("Anna")
@@ -18,16 +19,25 @@ test("25 December, picked in Berlin, is saved as 25 December", async () => {
   fireEvent(screen.getByTestId("calendar"), "valueChange", {}, midnight)
   await press("Save")
   await screen.findByText("No wishes yet")
-  expect(await anna.api.get("/lists")).toMatchObject([{ eventDate: "2030-12-25" }])
+  expect(await anna.api.get("/lists")).toMatchObject([
+    { eventDate: "2030-12-25" },
+  ])
 })
 
 test("the photo library opens only on picking, and the photo is shrunk and shown with the token", async () => {
   const { anna, list } = await family([])
   const resize = jest.fn()
   const saveAsync = async () => ({ uri: "file:///shrunk.jpg" })
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///photo.jpg", width: 3024, height: 4032 }] })
-  ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => ({ saveAsync }) })
-  const read = jest.spyOn(globalThis, "fetch").mockResolvedValue({ arrayBuffer: async () => Buffer.from(ONE_PIXEL, "base64") })
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "file:///photo.jpg", width: 3024, height: 4032 }],
+  })
+  ImageManipulator.manipulate.mockReturnValue({
+    resize,
+    renderAsync: async () => ({ saveAsync }),
+  })
+  const read = jest.spyOn(globalThis, "fetch").mockResolvedValue({
+    arrayBuffer: async () => Buffer.from(ONE_PIXEL, "base64"),
+  })
 
   await launch(anna, `list/${list.id}`)
   await press("Add your first wish")
@@ -37,7 +47,10 @@ test("the photo library opens only on picking, and the photo is shrunk and shown
   await press("Save")
 
   await screen.findByRole("button", { name: "More for Mug" })
-  expect([resize.mock.lastCall, read.mock.lastCall]).toEqual([[{ height: 1280 }], ["file:///shrunk.jpg"]])
+  expect([resize.mock.lastCall, read.mock.lastCall]).toEqual([
+    [{ height: 1280 }],
+    ["file:///shrunk.jpg"],
+  ])
   expect(screen.UNSAFE_getByType("Image").props.source).toEqual({
     uri: expect.stringMatching(/\/images\/.*\/thumbnail$/),
     headers: { Authorization: `Bearer ${anna.token}` },
@@ -51,7 +64,9 @@ test("an invite goes to the system's share menu", async () => {
   await launch(anna, `list/${list.id}`)
   await press("Share")
   await press("Send")
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`/join/${code}`) })
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining(`/join/${code}`),
+  })
 })
 
 test("a link that arrives while the app is open leads to Join", async () => {
@@ -59,10 +74,13 @@ test("a link that arrives while the app is open leads to Join", async () => {
   await launch(await signUp("Dora"))
   await screen.findByText("No lists yet")
   await act(async () => {
-    for (const [, listener] of addEventListener.mock.calls) listener({ url: `https://gifts.example/join/${code}` })
+    for (const [, listener] of addEventListener.mock.calls)
+      listener({ url: `https://gifts.example/join/${code}` })
   })
   await press("Join")
-  expect(await screen.findByRole("button", { name: "Reserve Mug" })).toBeOnTheScreen()
+  expect(
+    await screen.findByRole("button", { name: "Reserve Mug" })
+  ).toBeOnTheScreen()
 })
 
 test("the back button closes a sheet, and a form stays clear of keyboard and system bars", async () => {

@@ -26,7 +26,7 @@ export function ListEditorScreen({
     control: editor.form.control,
     name: "occasion",
   }).field
-  const { deleteList } = useListExits(exit)
+  const { discardList } = useListExits(exit)
 
   return (
     <StackScreen title={list ? "Edit list" : "New list"}>
@@ -57,7 +57,7 @@ export function ListEditorScreen({
           <Button
             label="Delete list"
             look="danger"
-            onPress={() => deleteList(list)}
+            onPress={() => discardList(list)}
           />
         )}
       </Form>

@@ -20,7 +20,7 @@ type OwnerProps = { list: OwnerList }
 
 export function OwnerActions({ list }: OwnerProps): ReactElement {
   const navigation = useNavigation()
-  const { deleteList } = useListExits()
+  const { discardList } = useListExits()
   const { id } = list
 
   function openMenu(): void {
@@ -40,7 +40,7 @@ export function OwnerActions({ list }: OwnerProps): ReactElement {
         label: "Delete list",
         icon: "trash-can-outline",
         isDanger: true,
-        onPress: () => deleteList(list),
+        onPress: () => discardList(list),
       },
     ])
   }

@@ -1,18 +1,39 @@
 import { badgesOf } from "../giftState"
 
-const claim = (displayName, qty = 1, status = "reserved") => ({ qty, status, giver: { displayName } })
+const claim = (displayName, qty = 1, status = "reserved") => ({
+  qty,
+  status,
+  giver: { displayName },
+})
 
 test.each([
   [{}, ["Free"]],
   [{ quantity: 6 }, ["Free", "6 of 6 left"]],
   [{ claims: [claim("Ben")] }, ["Reserved by Ben"]],
   [{ claims: [claim("Ben", 1, "purchased")] }, ["Purchased"]],
-  [{ quantity: 6, claims: [claim("Ben", 4, "purchased")] }, ["2 of 6 left", "4 purchased"]],
-  [{ quantity: 3, claims: [claim("Ben"), claim("Clara"), claim("Dora")] }, ["Reserved by 3 people"]],
-  [{ claims: [claim("Ben"), claim("Clara")] }, ["Reserved by Ben and Clara", "Too many reserved: 2 of 1"]],
+  [
+    { quantity: 6, claims: [claim("Ben", 4, "purchased")] },
+    ["2 of 6 left", "4 purchased"],
+  ],
+  [
+    { quantity: 3, claims: [claim("Ben"), claim("Clara"), claim("Dora")] },
+    ["Reserved by 3 people"],
+  ],
+  [
+    { claims: [claim("Ben"), claim("Clara")] },
+    ["Reserved by Ben and Clara", "Too many reserved: 2 of 1"],
+  ],
   [{ mayBeBought: true }, ["Free", "May already be bought"]],
-  [{ isRemoved: true, claims: [claim("Ben")] }, ["Removed by owner", "Reserved by Ben"]],
-  [{ isRemoved: true, isSuggestion: true, claims: [claim("Ben")] }, ["Suggestion withdrawn", "Reserved by Ben"]],
+  [
+    { isRemoved: true, claims: [claim("Ben")] },
+    ["Removed by owner", "Reserved by Ben"],
+  ],
+  [
+    { isRemoved: true, isSuggestion: true, claims: [claim("Ben")] },
+    ["Suggestion withdrawn", "Reserved by Ben"],
+  ],
 ])("%j shows %j", (item, labels) => {
-  expect(badgesOf({ quantity: 1, claims: [], ...item }).map(({ label }) => label)).toEqual(labels)
+  expect(
+    badgesOf({ quantity: 1, claims: [], ...item }).map(({ label }) => label)
+  ).toEqual(labels)
 })

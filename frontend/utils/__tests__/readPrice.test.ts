@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { amountForEditing, formatMoney } from "../money"
 import { readPrice } from "../readPrice"
 
@@ -22,7 +22,8 @@ test.each([
   ["1,00,000", "100000.00"],
   [" ", null],
 ])("%j is %j in every locale", (typed, amount) => {
-  for (const locale of LOCALES) expect(readPrice(typed, "EUR", locale)).toEqual({ amount, currency: "EUR" })
+  for (const locale of LOCALES)
+    expect(readPrice(typed, "EUR", locale)).toEqual({ amount, currency: "EUR" })
 })
 
 test.each([
@@ -61,12 +62,22 @@ test.each([
 
 test("an amount reads back unchanged, as a field shows it and as a shop prints it", () => {
   fc.assert(
-    fc.property(fc.nat(10_000_000), fc.constantFrom(...LOCALES), (cents, locale) => {
-      const amount = (cents / 100).toFixed(2)
-      for (const shown of [amountForEditing(amount, locale), formatMoney(amount, "EUR", locale)]) {
-        expect(readPrice(shown, "EUR", locale)).toEqual({ amount, currency: "EUR" })
+    fc.property(
+      fc.nat(10_000_000),
+      fc.constantFrom(...LOCALES),
+      (cents, locale) => {
+        const amount = (cents / 100).toFixed(2)
+        for (const shown of [
+          amountForEditing(amount, locale),
+          formatMoney(amount, "EUR", locale),
+        ]) {
+          expect(readPrice(shown, "EUR", locale)).toEqual({
+            amount,
+            currency: "EUR",
+          })
+        }
       }
-    }),
+    ),
     { seed: 20270106, numRuns: 500 }
   )
 })

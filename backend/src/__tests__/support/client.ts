@@ -30,7 +30,8 @@ export function clientFor(url, token = undefined) {
       body: isRaw ? (body as string) : JSON.stringify(body),
     })
     const bytes = Buffer.from(await response.arrayBuffer())
-    const isJson = response.headers.get("content-type")?.includes("json")
+    const isJson =
+      bytes.length > 0 && response.headers.get("content-type")?.includes("json")
     return {
       status: response.status,
       headers: Object.fromEntries(response.headers),

@@ -19,6 +19,7 @@ const fixed = (path, body) => () => [path, body]
  */
 export const OWNER_ACTIONS = {
   "GET /healthz": fixed("/healthz"),
+  "HEAD /healthz": fixed("/healthz"),
   "GET /metrics": fixed("/metrics"),
   "POST /auth/email/request": ({ owner }) => [
     "/auth/email/request",

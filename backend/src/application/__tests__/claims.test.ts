@@ -72,7 +72,7 @@ describe("reserving", () => {
   test("the owner gets one constant 403, before validation", async () => {
     const { anna, ben, item } = await family(server)
     await ben.post(`/items/${item.id}/claims`)
-    for (const body of [undefined, { qty: 20 }, { qty: "many" }]) {
+    for (const body of [undefined, { qty: 20 }, { qty: "many" }, "{"]) {
       expect(await anna.outcome("POST", `/items/${item.id}/claims`, body)).toBe(
         "403 givers_only"
       )

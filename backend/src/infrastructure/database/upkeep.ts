@@ -13,7 +13,13 @@ export function runUpkeepIfDue(pool: pg.Pool): Promise<void> {
       [WAL_BYTES_BETWEEN_RUNS]
     )
     if (!rowCount) return
-    await client.query("vacuum (analyze)")
+    await client.query("vacuum")
+    // Requests wait meanwhile, and analysing every table would take half a second.
+    const { rows } = await client.query<{ name: string }>(
+      `select relid::regclass as name from pg_stat_all_tables
+       where n_mod_since_analyze > 50 + n_live_tup / 5 and schemaname = 'public'`
+    )
+    for (const { name } of rows) await client.query(`analyze ${name}`)
     await client.query("checkpoint")
   })
 }

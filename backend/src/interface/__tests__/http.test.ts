@@ -1,4 +1,6 @@
+import http from "node:http"
 import { Writable } from "node:stream"
+import { setTimeout as sleep } from "node:timers/promises"
 import { errorSchema, LIMITS } from "@wishlist/contract"
 import fc from "fast-check"
 import { pino } from "pino"
@@ -9,6 +11,7 @@ import {
   listen,
   signUp,
   startExchange,
+  until,
 } from "../../__tests__/support/client"
 import { startTestServer, useServer } from "../../__tests__/support/server"
 import { ROUTES } from "../routes"
@@ -93,6 +96,28 @@ test("bodies past their limit are refused", async () => {
     Array(LIMITS.exclusions + 1).fill(0)
   )
   expect([status, body.message]).toEqual([400, "Use at most 150000 exclusions"])
+})
+
+test("one session's uploads under way are bounded", async () => {
+  const { anna, item } = await family(server)
+  const path = `/items/${item.id}/image`
+  const headers = {
+    authorization: `Bearer ${anna.token}`,
+    "content-type": "image/png",
+    "content-length": LIMITS.imageBytes,
+  }
+  const stalled = [1, 2, 3].map(() =>
+    http
+      .request(server.url + path, { method: "PUT", headers })
+      .on("error", () => {})
+  )
+  for (const request of stalled) request.write("x")
+  const upload = () => anna.outcome("PUT", path, Buffer.from("x"))
+
+  await sleep(200)
+  expect(await upload()).toBe("429 too_often")
+  for (const request of stalled) request.destroy()
+  await until(async () => (await upload()) === "400 invalid_image")
 })
 
 test("rate limits count per session", async () => {

@@ -7,7 +7,7 @@ import {
 import type { Engine } from "../../infrastructure/database/engine"
 import { migrate } from "../../infrastructure/database/migrate"
 import { openEngine } from "../../infrastructure/database/open"
-import { createLogger } from "../../infrastructure/logger"
+import { jsonLogger } from "../../infrastructure/logger"
 import { startServer, type Server } from "../../server"
 import type { Settings } from "../../settings"
 import { seedDemo } from "./demo"
@@ -32,7 +32,7 @@ async function withEngine(
   file: string,
   work: (engine: Engine) => Promise<void>
 ): Promise<void> {
-  const engine = await openEngine(settings.storage, createLogger("warn"))
+  const engine = await openEngine(settings.storage, jsonLogger("warn"))
   try {
     await work(engine)
   } catch (error) {

@@ -7,11 +7,11 @@ import {
 import { z } from "zod"
 import {
   acceptInvite,
-  createInvite,
+  issueInvite,
   findJoinedTarget,
   listInvites,
   previewInvite,
-  revokeInvite,
+  withdrawInvite,
 } from "../../application/invites"
 import { route, type Route } from "../route"
 
@@ -34,8 +34,7 @@ export const inviteRoutes: Route[] = [
     body: newInviteSchema,
     reply: inviteSchema,
     statuses: [201],
-    handle: ({ services, caller, body }) =>
-      createInvite(services, caller, body),
+    handle: ({ services, caller, body }) => issueInvite(services, caller, body),
   }),
   route({
     method: "GET",
@@ -75,6 +74,6 @@ export const inviteRoutes: Route[] = [
     url: "/invites/:code",
     summary: "Revoke an invite",
     params: byCode,
-    handle: ({ caller, params }) => revokeInvite(caller, params.code),
+    handle: ({ caller, params }) => withdrawInvite(caller, params.code),
   }),
 ]

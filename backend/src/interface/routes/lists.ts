@@ -7,11 +7,11 @@ import {
   orderSchema,
 } from "@wishlist/contract"
 import { z } from "zod"
-import { requireOwner } from "../../application/access"
+import { requireListOwner } from "../../application/access"
 import {
   changeList,
-  createList,
-  deleteList,
+  addWishList,
+  discardList,
   reorderList,
   summarizeLists,
 } from "../../application/lists"
@@ -34,7 +34,7 @@ export const listRoutes: Route[] = [
     body: newListSchema,
     reply: listDetailSchema,
     statuses: [201],
-    handle: ({ caller, body }) => createList(caller, body),
+    handle: ({ caller, body }) => addWishList(caller, body),
   }),
   route({
     method: "GET",
@@ -51,7 +51,7 @@ export const listRoutes: Route[] = [
     params: byId,
     body: listChangeSchema,
     reply: listDetailSchema,
-    guard: (tables, { id }) => requireOwner(tables, id),
+    guard: (tables, { id }) => requireListOwner(tables, id),
     handle: ({ caller, params, body }) => changeList(caller, params.id, body),
   }),
   route({
@@ -59,7 +59,7 @@ export const listRoutes: Route[] = [
     url: "/lists/:id",
     summary: "Delete a list",
     params: byId,
-    handle: ({ caller, params }) => deleteList(caller, params.id),
+    handle: ({ caller, params }) => discardList(caller, params.id),
   }),
   route({
     method: "PUT",
@@ -67,7 +67,7 @@ export const listRoutes: Route[] = [
     summary: "Put a list's wishes in a new order",
     params: byId,
     body: orderSchema,
-    guard: (tables, { id }) => requireOwner(tables, id),
+    guard: (tables, { id }) => requireListOwner(tables, id),
     handle: ({ caller, params, body }) =>
       reorderList(caller, params.id, body.itemIds),
   }),

@@ -4,7 +4,10 @@ import { rest } from "@/api/rest/client"
 import { signInWithProvider } from "../social"
 
 // The browser tests run this flow against a real provider. This checks what differs on a phone.
-jest.mock("expo-web-browser", () => ({ maybeCompleteAuthSession() {}, openAuthSessionAsync: jest.fn() }))
+jest.mock("expo-web-browser", () => ({
+  maybeCompleteAuthSession() {},
+  openAuthSessionAsync: jest.fn(),
+}))
 jest.mock("expo-crypto", () => {
   const crypto = jest.requireActual("node:crypto")
   return {
@@ -12,7 +15,8 @@ jest.mock("expo-crypto", () => {
     CryptoEncoding: { BASE64: "base64" },
     randomUUID: crypto.randomUUID,
     getRandomValues: (bytes) => crypto.randomFillSync(bytes),
-    digestStringAsync: async (algorithm, text, { encoding }) => crypto.hash(algorithm, text, encoding),
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      crypto.hash(algorithm, text, encoding),
   }
 })
 
@@ -21,12 +25,15 @@ function providerAnswers(stateOf) {
     type: "success",
     url: `${returnUrl}?code=the-code&state=${stateOf(new URL(url).searchParams.get("state"))}`,
   }))
-  return jest.spyOn(rest, "post").mockClear().mockResolvedValue({
-    authorizationEndpoint: "https://id.example/authorize",
-    clientId: "wishlist",
-    redirectUri: "https://gifts.example/auth/social/callback",
-    scopes: ["openid"],
-  })
+  return jest
+    .spyOn(rest, "post")
+    .mockClear()
+    .mockResolvedValue({
+      authorizationEndpoint: "https://id.example/authorize",
+      clientId: "wishlist",
+      redirectUri: "https://gifts.example/auth/social/callback",
+      scopes: ["openid"],
+    })
 }
 
 test("it returns through the app's scheme, and proves the code with PKCE", async () => {
@@ -36,11 +43,19 @@ test("it returns through the app's scheme, and proves the code with PKCE", async
   const sent = Object.fromEntries(new URL(url).searchParams)
   const [, { code, codeVerifier }] = post.mock.calls[1]
 
-  expect([returnUrl, sent.state.split(".")[0], code]).toEqual(["giftwishlist://signed-in", "app", "the-code"])
-  expect(sent.code_challenge).toBe(createHash("sha256").update(codeVerifier).digest("base64url"))
+  expect([returnUrl, sent.state.split(".")[0], code]).toEqual([
+    "giftwishlist://signed-in",
+    "app",
+    "the-code",
+  ])
+  expect(sent.code_challenge).toBe(
+    createHash("sha256").update(codeVerifier).digest("base64url")
+  )
 })
 
 test("an answer to another request is refused", async () => {
   providerAnswers(() => "app.other")
-  await expect(signInWithProvider("example")).rejects.toMatchObject({ code: "provider_refused" })
+  await expect(signInWithProvider("example")).rejects.toMatchObject({
+    code: "provider_refused",
+  })
 })

@@ -7,7 +7,12 @@ beforeEach(() => {
   jest.useFakeTimers()
   FakeSocket.all = []
   onDrop = jest.fn()
-  connection = new LiveConnection({ url: "ws://server/ws", token: "secret", onFrame: jest.fn(), onDrop })
+  connection = new LiveConnection({
+    url: "ws://server/ws",
+    token: "secret",
+    onFrame: jest.fn(),
+    onDrop,
+  })
   connection.open()
 })
 afterEach(() => jest.useRealTimers())
@@ -18,7 +23,10 @@ test("it sends the token first, and subscribes again after a drop", () => {
   FakeSocket.latest.drop()
   jest.advanceTimersToNextTimer()
   FakeSocket.latest.accept()
-  const greeting = [{ type: "auth", token: "secret" }, { type: "subscribe", topic: "list:1" }]
+  const greeting = [
+    { type: "auth", token: "secret" },
+    { type: "subscribe", topic: "list:1" },
+  ]
   expect(FakeSocket.all.map(({ sent }) => sent)).toEqual([greeting, greeting])
 })
 
@@ -36,11 +44,17 @@ test("it waits longer after each failure, up to ten seconds", () => {
 
 test("a topic is left only when its last screen is", () => {
   FakeSocket.latest.accept()
-  const [leaveOne, leaveOther] = [connection.subscribe("list:1"), connection.subscribe("list:1")]
+  const [leaveOne, leaveOther] = [
+    connection.subscribe("list:1"),
+    connection.subscribe("list:1"),
+  ]
   leaveOne()
   expect(FakeSocket.latest.sent.at(-1).type).toBe("subscribe")
   leaveOther()
-  expect(FakeSocket.latest.sent.at(-1)).toEqual({ type: "unsubscribe", topic: "list:1" })
+  expect(FakeSocket.latest.sent.at(-1)).toEqual({
+    type: "unsubscribe",
+    topic: "list:1",
+  })
 })
 
 test("a socket that stops answering is given up", () => {

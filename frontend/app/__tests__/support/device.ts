@@ -7,7 +7,14 @@ import { FakeSocket } from "./fake-socket"
 configure({ asyncUtilTimeout: 60_000 })
 globalThis.WebSocket = FakeSocket
 
-jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
+// The real server's replies arrive when they do, which no act() can wrap.
+const { error } = console
+console.error = (text, ...rest) =>
+  /not wrapped in act/.test(text) || error(text, ...rest)
+
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/src/mock")
+)
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock")
 )
@@ -24,30 +31,41 @@ jest.mock("expo-secure-store", () => {
   }
 })
 jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "en-DE", regionCode: "DE", currencyCode: "EUR" }],
+  getLocales: () => [
+    { languageTag: "en-DE", regionCode: "DE", currencyCode: "EUR" },
+  ],
 }))
 jest.mock("expo-linking", () => ({
   getInitialURL: jest.fn(async () => null),
   addEventListener: jest.fn(() => ({ remove() {} })),
   openURL: jest.fn(),
 }))
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }))
+jest.mock("expo-network", () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}))
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },
   PermissionStatus: { UNDETERMINED: "undetermined" },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ status: "undetermined", granted: false })),
+  getPermissionsAsync: jest.fn(async () => ({
+    status: "undetermined",
+    granted: false,
+  })),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
-  addNotificationResponseReceivedListener: (listener) => (globalThis.tapNotification = listener),
+  addNotificationResponseReceivedListener: (listener) =>
+    (globalThis.tapNotification = listener),
 }))
 jest.mock("expo-image", () => ({
-  Image: Object.assign((props) => require("react").createElement("Image", props), {
-    clearMemoryCache: jest.fn(),
-    clearDiskCache: jest.fn(),
-  }),
+  Image: Object.assign(
+    (props) => require("react").createElement("Image", props),
+    {
+      clearMemoryCache: jest.fn(),
+      clearDiskCache: jest.fn(),
+    }
+  ),
 }))
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock("expo-image-manipulator", () => ({
