@@ -8,10 +8,7 @@ begin
   foreach role_name in array array['wishlist_session', 'wishlist_caller'] loop
     -- Roles belong to the whole cluster, so another database may have made them.
     if to_regrole(role_name) is null then
-      begin
-        execute format('create role %I nologin noinherit', role_name);
-      exception when duplicate_object or unique_violation then null;
-      end;
+      execute format('create role %I nologin noinherit', role_name);
     end if;
     begin
       execute format('set local role %I', role_name);

@@ -12,8 +12,11 @@ const onSecond = (person) => ({
 beforeAll(async () => {
   cluster = await startCluster()
   env = { DATABASE_URL: await createDatabase(cluster.url) }
-  // At once, so that both try to migrate.
-  ;[first, second] = await Promise.all([spawnServer(env), spawnServer(env)])
+  const neighbour = { DATABASE_URL: await createDatabase(cluster.url) }
+  // At once, so that all try to migrate, and to make the cluster's roles.
+  ;[first, second] = await Promise.all(
+    [env, env, neighbour].map((each) => spawnServer(each))
+  )
 })
 afterAll(() => cleanUp().then(cluster.remove))
 

@@ -7,6 +7,7 @@ import { MIGRATIONS_DIR } from "../../paths"
 import { asOwner, inTransaction } from "./engine"
 
 const INSUFFICIENT_PRIVILEGE = "42501"
+const ALREADY_THERE = ["23505", "42710"]
 
 export function latestSchema(): number {
   return Math.max(
@@ -47,8 +48,13 @@ export async function migrateTo(
   }
 }
 
-export function migrate(pool: pg.Pool): Promise<void> {
-  return asOwner(pool, (client) =>
-    inTransaction(client, () => migrateTo(client, latestSchema()))
+export async function migrate(pool: pg.Pool): Promise<void> {
+  const apply = (): Promise<void> =>
+    asOwner(pool, (client) =>
+      inTransaction(client, () => migrateTo(client, latestSchema()))
+    )
+  // Another database of the cluster may be making the shared roles at this moment.
+  await apply().catch((error: pg.DatabaseError) =>
+    ALREADY_THERE.includes(error.code ?? "") ? apply() : Promise.reject(error)
   )
 }
