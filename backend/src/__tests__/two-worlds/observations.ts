@@ -1,7 +1,7 @@
 const ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
 const TIME = /\d{4}-\d\d-\d\dT[\d:.]+(Z|\+00:00)/g
 const CODE =
-  /\b[2-9A-HJKMNP-Z]{8}\b|\b[\w-]{43}\b|\b[0-9a-f]{64}\b|code is \d{6}|127\.0\.0\.1:\d+/g
+  /(?<=")[\w-]{43}(?=")|\b[2-9A-HJKMNP-Z]{8}\b|\b[0-9a-f]{64}\b|code is \d{6}|127\.0\.0\.1:\d+/g
 
 /** Every table and view, by what the owner's own SQL gets from it. */
 export const RELATIONS = {

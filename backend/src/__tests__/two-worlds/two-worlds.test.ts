@@ -209,6 +209,8 @@ describe("the comparison covers", () => {
       [...RELATIONS.visible, ...RELATIONS.empty].sort()
     )
     expect(named(false)).toEqual(RELATIONS.forbidden)
+
+    await expectSameForOwner(EVERYTHING_HIDDEN)
     for (const name of RELATIONS.empty) {
       expect(
         await busy.sql(`select from ${name} limit 1`),
