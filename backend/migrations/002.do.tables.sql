@@ -294,7 +294,7 @@ create table notifications (
   item_id uuid references items on delete set null,
   exchange_id uuid references exchanges on delete set null,
   is_read boolean not null default false,
-  created_at timestamptz not null default clock_timestamp(),
+  created_at timestamptz not null default now(),
   unique (profile_id, kind, subject_id)
 );
 create index on notifications (list_id) where list_id is not null;
