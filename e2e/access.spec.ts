@@ -12,7 +12,7 @@ function smallTargets() {
       "button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]"
     ),
   ]
-    .filter((control) => control.checkVisibility())
+    .filter((control) => control.checkVisibility({ visibilityProperty: true }))
     .filter(
       (control) => Math.min(control.offsetWidth, control.offsetHeight) < 44
     )
@@ -25,7 +25,7 @@ async function textLostAtDoubleSize() {
     ...document.querySelectorAll("#root *, [aria-modal=true] *"),
   ].filter(
     (node) =>
-      node.checkVisibility() &&
+      node.checkVisibility({ visibilityProperty: true }) &&
       !node.closest("[aria-hidden=true]") &&
       [...node.childNodes].some(
         (child) => child.nodeType === Node.TEXT_NODE && child.data.trim()
@@ -56,8 +56,15 @@ async function textLostAtDoubleSize() {
       parent;
       parent = parent.parentElement
     ) {
-      if (/auto|scroll/.test(getComputedStyle(parent).overflowY))
-        return parent.clientHeight < 100
+      const { overflowY, position } = getComputedStyle(parent)
+      if (/auto|scroll/.test(overflowY)) return parent.clientHeight < 100
+      if (position === "fixed") return box.bottom > innerHeight
+      // A badge is meant to stand out of its icon.
+      if (
+        parent === node.parentElement &&
+        getComputedStyle(node).position === "absolute"
+      )
+        continue
       if (box.bottom > parent.getBoundingClientRect().bottom + 1) return true
     }
     return false

@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process"
 import path from "node:path"
 import { fileURLToPath, pathToFileURL } from "node:url"
 import { expect, test } from "@playwright/test"
-import { family } from "../backend/src/__tests__/support/client"
+import { clientFor, family } from "../backend/src/__tests__/support/client"
 import { HEIC } from "../backend/src/__tests__/support/photos"
 import {
   cleanUp,
@@ -29,6 +29,17 @@ const SOURCES = {
 }
 
 test.afterAll(cleanUp)
+
+test("stopping `npm start` frees the data folder for the next start", async () => {
+  const env = { DATA_DIR: scratchFolder() }
+  const program = ["npm", "--prefix", ROOT, "start"]
+  const first = await spawnServer(env, { program })
+  const { anna } = await family(first)
+  await first.stop()
+  const second = await spawnServer(env, { program })
+  expect(await clientFor(second.url, anna.token).get("/lists")).toHaveLength(1)
+  await second.stop()
+})
 
 for (const [name, source] of Object.entries(SOURCES)) {
   test(`installed from ${name}, the command serves the API and the web app`, async ({

@@ -28,6 +28,7 @@ import { ListScreen } from "./lists/ListScreen"
 import { ReorderScreen } from "./lists/ReorderScreen"
 import type { StackRoutes } from "./routes"
 import { RenameScreen } from "./settings/RenameScreen"
+import { STACKING } from "./stacking"
 import { Tabs } from "./Tabs"
 
 const Stack = createNativeStackNavigator<StackRoutes>()
@@ -65,7 +66,7 @@ export function Navigator({ credentials }: NavigatorProps): ReactElement {
         documentTitle={{ enabled: false }}
         onStateChange={closeSheet}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator {...STACKING}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen
             name="List"

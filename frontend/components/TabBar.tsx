@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   badge: {
     position: "absolute",
     top: -4,
-    left: 30,
+    right: 2,
     paddingHorizontal: 5,
     borderRadius: 9,
     overflow: "hidden",

@@ -10,6 +10,7 @@ import { rest } from "@/api/rest/client"
 import { itemFormSchema, type ItemForm } from "@/utils/formSchemas"
 import { amountForEditing } from "@/utils/money"
 import { useEditor, type Editor } from "./useEditor"
+import { showToast } from "./useOverlays"
 
 export type PhotoChoice = {
   /** A path on the server, or a local address once another photo is picked. */
@@ -86,6 +87,8 @@ export function useItemEditor({ listId, item, reserve, onSaved }: Options): {
           : rest.delete<ItemDetail>(path))
       )
     }
+    // On a long list, the new row is out of sight.
+    if (!item) showToast("Added to the list")
     onSaved()
   })
   return { editor, photo }

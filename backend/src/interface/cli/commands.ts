@@ -19,11 +19,26 @@ export type Command = {
   run(settings: Settings, argument: string): Promise<void>
 }
 
+// npm passes a signal on to its shell, which ends without passing it on to us.
+function whenNpmEnds(stop: () => void): void {
+  if (!process.env.npm_lifecycle_event) return
+  const parent = process.ppid
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return
+    clearInterval(watch)
+    stop()
+  }, 200).unref()
+}
+
 function keepServing(server: Server): void {
-  closeWithGrace({ delay: 10_000, logger: false }, async ({ err }) => {
-    if (err) server.app.log.fatal({ err }, "shutting down after a fault")
-    await server.close()
-  })
+  const { close } = closeWithGrace(
+    { delay: 10_000, logger: false },
+    async ({ err }) => {
+      if (err) server.app.log.fatal({ err }, "shutting down after a fault")
+      await server.close()
+    }
+  )
+  whenNpmEnds(close)
   console.log(`Gift Wishlist is ready at ${server.services.publicUrl}`)
 }
 
