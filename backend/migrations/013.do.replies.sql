@@ -62,8 +62,9 @@ create view notification_replies with (security_invoker) as
   ) as json
   from notifications;
 
--- What a giver gets beyond an item's json_fields, for one item or (with null) all.
-create function giver_items(list uuid, item uuid)
+-- What a giver gets beyond an item's json_fields, for a whole list or one item.
+-- is_whole is a constant, so each use gets a plan for its own case.
+create function giver_items(list uuid, is_whole boolean, item uuid default null)
 returns table (is_suggestion boolean, sort int, is_removed boolean, json_fields text, giver_fields text)
 stable begin atomic
   select i.is_suggestion, i.sort, i.deleted_at is not null, i.json_fields,
@@ -79,12 +80,12 @@ stable begin atomic
     || coalesce((
       select jsonb_object_agg(item_id::text, json) from (
         select item_id, concat(',"claims":[', string_agg(json, ',' order by position), ']') as json
-        from claim_replies where list_id = list and (item is null or item_id = item)
+        from claim_replies where list_id = list and (is_whole or item_id = item)
         group by item_id
       ) by_item
     ) ->> i.id::text, ',"claims":[]')
   from items i
-  where i.list_id = list and (item is null or i.id = item);
+  where i.list_id = list and (is_whole or i.id = item);
 end;
 
 create function history_json(item uuid) returns text language plpgsql stable as $$
@@ -107,7 +108,7 @@ begin
       when i.created_by = me() and not i.is_suggestion then concat('{', i.json_fields, '}')
       else (
         select concat('{', g.json_fields, g.giver_fields, ',"history":', history_json(item), '}')
-        from giver_items(i.list_id, item) g
+        from giver_items(i.list_id, false, item) g
       )
     end
     from items i where i.id = item
@@ -152,7 +153,7 @@ begin
       ',"exchange":', coalesce(exchange, 'null'),
       ',"itemCount":', count(*) filter (where not is_removed), ',"items":[',
       string_agg(concat('{', json_fields, giver_fields, '}'), ','), ']}')
-    from (select * from giver_items(list, null) order by is_suggestion, sort) gifts
+    from (select * from giver_items(list, true) order by is_suggestion, sort) gifts
   );
 end $$;
 

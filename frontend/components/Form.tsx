@@ -5,9 +5,8 @@ import { GUTTER } from "@/constants/layout"
 import type { Editor } from "@/hooks/useEditor"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { BottomBar } from "./BottomBar"
-import { Button } from "./Button"
-import { Problem } from "./Problem"
 import { Scroll } from "./Scroll"
+import { SubmitButton } from "./SubmitButton"
 
 type FormProps<Values extends FieldValues> = {
   editor: Editor<Values>
@@ -29,12 +28,7 @@ export function Form<Values extends FieldValues>({
     <>
       <Scroll contentContainerStyle={styles.fields}>{children}</Scroll>
       <BottomBar>
-        <Problem message={editor.failure} />
-        <Button
-          label="Save"
-          isBusy={editor.isSaving || isLeaving}
-          onPress={editor.submit}
-        />
+        <SubmitButton editor={editor} label="Save" isDone={isLeaving} />
       </BottomBar>
     </>
   )

@@ -1,9 +1,16 @@
 import rateLimit, { normalizeIP } from "@fastify/rate-limit"
-import type { FastifyInstance } from "fastify"
+import type { FastifyInstance, FastifyRequest } from "fastify"
 import helmet from "helmet"
+import { LRUCache } from "lru-cache"
 import { Refusal } from "../domain/refusal"
 import type { Settings } from "../settings"
 import { tokenOf } from "./register-route"
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    needsToken?: boolean
+  }
+}
 
 const PER_SESSION_PER_MINUTE = 1200
 // Pages and sign-in, for a whole party behind one address.
@@ -41,6 +48,25 @@ export async function protect(
     addHeaders(request.raw, reply.raw, () => done())
   )
 
+  // A token earns its own allowance by working once, or made-up ones would get round the limit.
+  const working = new LRUCache<string, true>({ max: 20_000 })
+  app.addHook("onResponse", (request, reply, done) => {
+    const token = tokenOf(request)
+    if (
+      token &&
+      request.routeOptions.config.needsToken &&
+      reply.statusCode < 400
+    )
+      working.set(token, true)
+    done()
+  })
+  function actorOf(request: FastifyRequest): string {
+    const token = tokenOf(request)
+    return token && working.has(token)
+      ? token
+      : SIGNED_OUT + normalizeIP(request.ip)
+  }
+
   const silent = {
     "x-ratelimit-limit": false,
     "x-ratelimit-remaining": false,
@@ -48,8 +74,7 @@ export async function protect(
   }
   await app.register(rateLimit, {
     // By session, so that a giver on the owner's network uses up nothing of the owner's.
-    keyGenerator: (request) =>
-      tokenOf(request) ?? `${SIGNED_OUT}${normalizeIP(request.ip)}`,
+    keyGenerator: actorOf,
     max: (_request, key) =>
       Math.ceil(
         (key.startsWith(SIGNED_OUT)

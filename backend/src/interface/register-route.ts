@@ -83,15 +83,14 @@ export function registerRoute(
   app.route({
     method: route.method,
     url: route.url,
-    ...(route.bodyLimit && {
-      bodyLimit: route.bodyLimit,
-      preParsing: admitLargeBody,
-      config: {
-        rateLimit: {
-          max: Math.ceil(LARGE_BODIES_PER_MINUTE * services.rateLimitScale),
-        },
-      },
-    }),
+    bodyLimit: route.bodyLimit,
+    preParsing: route.bodyLimit ? admitLargeBody : undefined,
+    config: {
+      needsToken: !route.isOpen,
+      rateLimit: route.bodyLimit
+        ? { max: Math.ceil(LARGE_BODIES_PER_MINUTE * services.rateLimitScale) }
+        : undefined,
+    },
     async handler(request, reply) {
       const { params, query, body } = await readInput(request)
       const result = await route.handle({

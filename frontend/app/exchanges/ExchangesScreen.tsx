@@ -11,6 +11,7 @@ import { Row } from "@/components/Row"
 import { Screen } from "@/components/Screen"
 import { useExchanges } from "@/hooks/useExchanges"
 import { describeExchange, EXCHANGE_BADGES } from "@/utils/describeExchange"
+import { JoinButton } from "../invites/JoinButton"
 
 export function ExchangesScreen(): ReactElement {
   const navigation = useNavigation()
@@ -22,15 +23,7 @@ export function ExchangesScreen(): ReactElement {
       isTab
       title="Exchanges"
       fetchedAt={query.dataUpdatedAt}
-      actions={
-        <Button
-          label="Join"
-          fullLabel="Join with a code"
-          icon="ticket-outline"
-          look="plain"
-          onPress={() => navigation.navigate("Join", {})}
-        />
-      }
+      actions={<JoinButton />}
     >
       <Loaded query={query}>
         {(exchanges) => (

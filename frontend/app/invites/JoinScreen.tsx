@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from "react"
 import { Block } from "@/components/Block"
-import { Button } from "@/components/Button"
-import { Problem } from "@/components/Problem"
 import { Scroll } from "@/components/Scroll"
 import { StackScreen } from "@/components/StackScreen"
+import { SubmitButton } from "@/components/SubmitButton"
 import { TextField } from "@/components/TextField"
 import { useCodeEntry } from "@/hooks/useJoin"
 import type { ScreenFor } from "../routes"
@@ -43,12 +42,7 @@ export function JoinScreen({
               autoCapitalize="characters"
               autoCorrect={false}
             />
-            <Problem message={editor.failure} />
-            <Button
-              label="Continue"
-              isBusy={editor.isSaving}
-              onPress={editor.submit}
-            />
+            <SubmitButton editor={editor} label="Continue" />
           </Block>
         </Scroll>
       )}

@@ -20,6 +20,7 @@ import { ADD_BUTTON_CLEARANCE } from "@/constants/layout"
 import { useLists } from "@/hooks/useLists"
 import { describeList } from "@/utils/describeList"
 import { counted, dotted } from "@/utils/words"
+import { JoinButton } from "../invites/JoinButton"
 
 const SECTIONS = [
   {
@@ -64,15 +65,7 @@ export function ListsScreen(): ReactElement {
       isTab
       title="Lists"
       fetchedAt={query.dataUpdatedAt}
-      actions={
-        <Button
-          label="Join"
-          fullLabel="Join with a code"
-          icon="ticket-outline"
-          look="plain"
-          onPress={join}
-        />
-      }
+      actions={<JoinButton />}
     >
       <Loaded query={query}>
         {(lists) =>

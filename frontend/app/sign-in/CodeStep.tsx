@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { Button } from "@/components/Button"
-import { Problem } from "@/components/Problem"
+import { SubmitButton } from "@/components/SubmitButton"
 import { TextField } from "@/components/TextField"
 import { Welcome } from "@/components/Welcome"
 import { useCodeStep } from "@/hooks/useSignIn"
@@ -22,12 +22,7 @@ export function CodeStep({ email }: CodeStepProps): ReactElement {
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <Problem message={editor.failure} />
-      <Button
-        label="Sign in"
-        isBusy={editor.isSaving}
-        onPress={editor.submit}
-      />
+      <SubmitButton editor={editor} label="Sign in" />
       <Button
         label="Send a new code"
         look="plain"

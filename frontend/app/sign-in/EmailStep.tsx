@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { hasCode } from "@/api/rest/api-error"
 import { Button } from "@/components/Button"
 import { Problem } from "@/components/Problem"
+import { SubmitButton } from "@/components/SubmitButton"
 import { TextField } from "@/components/TextField"
 import { Welcome } from "@/components/Welcome"
 import { useInvitePreview } from "@/hooks/useJoin"
@@ -35,11 +36,9 @@ export function EmailStep({ inviteCode }: EmailStepProps): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Problem message={editor.failure} />
-      <Button
+      <SubmitButton
+        editor={editor}
         label={editor.failure ? "Try again" : "Send me a code"}
-        isBusy={editor.isSaving}
-        onPress={editor.submit}
       />
       {providers.map((provider) => (
         <Button

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react"
-import { Button } from "@/components/Button"
-import { Problem } from "@/components/Problem"
 import { Screen } from "@/components/Screen"
+import { SubmitButton } from "@/components/SubmitButton"
 import { TextField } from "@/components/TextField"
 import { Welcome } from "@/components/Welcome"
 import { useNameEditor } from "@/hooks/useProfile"
@@ -22,12 +21,7 @@ export function NameScreen(): ReactElement {
           autoComplete="given-name"
           autoCapitalize="words"
         />
-        <Problem message={editor.failure} />
-        <Button
-          label="Continue"
-          isBusy={editor.isSaving}
-          onPress={editor.submit}
-        />
+        <SubmitButton editor={editor} label="Continue" />
       </Welcome>
     </Screen>
   )

@@ -4,6 +4,7 @@ import { freePort } from "../../__tests__/support/cluster"
 import {
   cleanUp,
   runCommand,
+  scratchFolder,
   spawnServer,
 } from "../../__tests__/support/process"
 import { readSettings } from "../../settings"
@@ -43,6 +44,7 @@ test("a bad setting, command or database address gets one line", async () => {
     [[], { PORT: "eighty" }],
     [["dance"], {}],
     [["backup"], {}],
+    [["backup", "file"], { DATA_DIR: `${scratchFolder()}/mistyped` }],
     [[], { DATABASE_URL }],
   ]) {
     const { exitCode, stderr } = await runCommand(args, env)

@@ -120,7 +120,7 @@ test("one session's uploads under way are bounded", async () => {
   await until(async () => (await upload()) === "400 invalid_image")
 })
 
-test("rate limits count per session", async () => {
+test("rate limits count per session, and made-up tokens per client", async () => {
   const strict = await startTestServer({ env: { RATE_LIMIT_SCALE: "0.02" } })
   onTestFinished(strict.close)
   const { anna, ben } = await family(strict)
@@ -131,6 +131,13 @@ test("rate limits count per session", async () => {
     body: { code: "too_often" },
     headers: { "retry-after": expect.any(String) },
   })
+
+  const guesses = await Promise.all(
+    Array.from({ length: 130 }, (_, n) =>
+      clientFor(strict.url, `made-up-${n}`).outcome("GET", "/lists")
+    )
+  )
+  expect(guesses).toContain("429 too_often")
   expect(await anna.outcome("GET", "/lists")).toBe("200")
 })
 

@@ -1,3 +1,4 @@
+import fs from "node:fs"
 import closeWithGrace from "close-with-grace"
 import { SetupError } from "../../domain/setup-error"
 import {
@@ -87,6 +88,13 @@ export const COMMANDS: Record<string, Command> = {
     argument: "file",
     summary: "Write all data, images included, to a new file",
     async run(settings, file) {
+      // Opening it would make a new database, and an empty backup that looks fine.
+      const { storage } = settings
+      if (storage.kind === "folder" && !fs.existsSync(storage.path)) {
+        throw new SetupError(
+          `There is no data in ${storage.path}. Check DATA_DIR.`
+        )
+      }
       await withEngine(settings, file, async ({ pool }) => {
         await migrate(pool)
         await writeBackup(pool, file)
