@@ -33,8 +33,7 @@ export function ItemList<Item extends { id: string }>({
         )
       }
       initialNumToRender={12}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
+      maxToRenderPerBatch={6}
       windowSize={7}
       contentContainerStyle={styles.content}
     />
