@@ -8,8 +8,9 @@ import type {
 } from "@wishlist/contract"
 import { useMemo } from "react"
 import { keys } from "@/api/cache/keys"
+import { startingCurrency } from "@/api/cache/last-currency"
 import { queryClient, refresh } from "@/api/cache/query-client"
-import { LOCALE, LOCALE_CURRENCY } from "@/api/device/locale"
+import { LOCALE } from "@/api/device/locale"
 import { rest } from "@/api/rest/client"
 import { exchangeFormSchema, type ExchangeForm } from "@/utils/formSchemas"
 import { amountForEditing } from "@/utils/money"
@@ -52,10 +53,7 @@ export function useExchangeEditor(
   const initial: ExchangeForm = {
     name: exchange?.name ?? "",
     budget: amountForEditing(exchange?.budget ?? null, LOCALE),
-    currency:
-      exchange?.currency ??
-      queryClient.getQueryData<string>(keys.currency) ??
-      LOCALE_CURRENCY,
+    currency: exchange?.currency ?? startingCurrency(),
     exchangeDate: exchange?.exchangeDate ?? null,
   }
   const schema = useMemo(() => exchangeFormSchema(LOCALE), [])

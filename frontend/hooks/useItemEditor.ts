@@ -1,9 +1,8 @@
 import type { ItemDetail, ItemFields, OwnerItem } from "@wishlist/contract"
 import { useMemo, useRef, useState } from "react"
-import { keys } from "@/api/cache/keys"
-import { queryClient } from "@/api/cache/query-client"
+import { rememberCurrency, startingCurrency } from "@/api/cache/last-currency"
 import { storeItem } from "@/api/cache/updates"
-import { LOCALE, LOCALE_CURRENCY } from "@/api/device/locale"
+import { LOCALE } from "@/api/device/locale"
 import { pickPhoto, readPhoto } from "@/api/device/photos"
 import { ApiError } from "@/api/rest/api-error"
 import { rest } from "@/api/rest/client"
@@ -45,10 +44,7 @@ function formOf(item: OwnerItem | undefined): ItemForm {
     title: item?.title ?? "",
     url: item?.url ?? "",
     price: amountForEditing(item?.price ?? null, LOCALE),
-    currency:
-      item?.currency ??
-      queryClient.getQueryData<string>(keys.currency) ??
-      LOCALE_CURRENCY,
+    currency: item?.currency ?? startingCurrency(),
     quantity: item?.quantity ?? 1,
     priority: item?.priority ?? "normal",
     note: item?.note ?? "",
@@ -77,7 +73,7 @@ export function useItemEditor({ listId, item, reserve, onSaved }: Options): {
       : rest.post<ItemDetail>("/items", { ...fields, listId, reserve }))
     savedId.current = saved.id
     storeItem(saved)
-    queryClient.setQueryData(keys.currency, saved.currency)
+    rememberCurrency(saved.currency)
 
     const path = `/items/${saved.id}/image`
     if (photo.isChanged) {
