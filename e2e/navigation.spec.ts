@@ -5,7 +5,6 @@ import {
   family,
   field,
   heading,
-  openRow,
   row,
   test,
 } from "./support/fixtures"
@@ -27,7 +26,15 @@ test("a long list keeps its place while an item is open", async ({
       timeout: 150,
     })
   }).toPass({ intervals: [0] })
-  await openRow(page, "Wish 90")
+  // A tap while the list still moves: its last scroll event comes once it is covered.
+  await row(page, "Wish 90")
+    .getByRole("button")
+    .first()
+    .evaluate(async (target) => {
+      target.scrollIntoView({ block: "center" })
+      await new Promise(requestAnimationFrame)
+      target.click()
+    })
   await button(page, "Reserve").click()
   await expect(button(page, "Release")).toBeEnabled()
 
