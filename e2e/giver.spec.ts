@@ -251,10 +251,13 @@ for (const [reducedMotion, isAnimated] of [
   })
 }
 
-test("Escape closes a sheet", async ({ server, visit }) => {
+test("a sheet takes the keyboard's focus, and Escape closes it", async ({
+  server,
+  visit,
+}) => {
   const { page } = await bensView(server, visit)
   await button(page, "More for Mug").click()
-  await expect(page.getByRole("dialog")).toBeVisible()
+  await expect(page.getByRole("dialog").locator(":focus")).toHaveCount(1)
   await page.keyboard.press("Escape")
   await expect(page.getByRole("dialog")).toHaveCount(0)
 })
