@@ -38,7 +38,6 @@ export function useEditor<Form extends FieldValues, Output>(
 
   const { mutateAsync, isPending, error } = useMutation({
     mutationFn: (output: Output) => save(output, form),
-    meta: { isForm: true },
     onError(failure) {
       for (const [name, message] of refusedFields(failure))
         form.setError(name as Path<Form>, { message })

@@ -52,10 +52,7 @@ export function useExchangeActions({ id, name }: Exchange): ExchangeActions {
   }
 
   // Its refusal stays on screen, since the organizer has something to change.
-  const draw = useMutation({
-    mutationFn: () => step("draw"),
-    meta: { isForm: true },
-  })
+  const draw = useMutation({ mutationFn: () => step("draw") })
 
   function change(request: () => Promise<void>): void {
     write(() => request().then(() => refresh(keys.exchange(id))))

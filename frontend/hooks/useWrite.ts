@@ -1,11 +1,21 @@
-import { useMutation } from "@tanstack/react-query"
+import { useCallback, useState } from "react"
+import { hasCode, messageOf } from "@/api/rest/api-error"
+import { showToast } from "./useOverlays"
 
 export type Write = (work: () => Promise<unknown>) => void
 
 /** Runs a change against the server. A failure, such as being offline, becomes a toast. */
 export function useWrite(): { write: Write; isWriting: boolean } {
-  const { mutate, isPending } = useMutation({
-    mutationFn: (work: () => Promise<unknown>) => work(),
-  })
-  return { write: mutate, isWriting: isPending }
+  // Not a React Query mutation, whose pending state comes a task after the tap.
+  const [underWay, setUnderWay] = useState(0)
+  const write = useCallback<Write>(async (work) => {
+    setUnderWay((count) => count + 1)
+    try {
+      await work()
+    } catch (error) {
+      if (!hasCode(error, "signed_out")) showToast(messageOf(error))
+    }
+    setUnderWay((count) => count - 1)
+  }, [])
+  return { write, isWriting: underWay > 0 }
 }

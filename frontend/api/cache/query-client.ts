@@ -25,11 +25,10 @@ export const queryClient = new QueryClient({
       if (hasCode(error, "not_found")) forget(query.queryKey)
     },
   }),
+  // Mutations are forms, which show their other failures in place.
   mutationCache: new MutationCache({
-    onError(error, _variables, _context, mutation) {
-      const isShownInPlace = mutation.meta?.isForm && !hasCode(error, "offline")
-      if (!isShownInPlace && !hasCode(error, "signed_out"))
-        showToast(messageOf(error))
+    onError(error) {
+      if (hasCode(error, "offline")) showToast(messageOf(error))
     },
   }),
 })
