@@ -6,42 +6,68 @@ import {
   field,
   heading,
   row,
+  tab,
   test,
 } from "./support/fixtures"
+
+const MANY = Array.from({ length: 240 }, (_, n) => ({ title: `Wish ${n}` }))
+
+/** Scrolls far down, and taps while the list still moves, so that its last scroll event comes late. */
+async function tapWhileScrolling(page, distant, control) {
+  await page.mouse.move(200, 400)
+  await expect(async () => {
+    await page.mouse.wheel(0, 500)
+    await expect(distant).toBeInViewport({ ratio: 1, timeout: 150 })
+  }).toPass({ intervals: [0] })
+  await distant.evaluate(
+    async (element, target) => {
+      element.scrollIntoView({ block: "center" })
+      await new Promise(requestAnimationFrame)
+      target.click()
+    },
+    await control.elementHandle()
+  )
+}
+
+async function expectToStayInView(locator) {
+  await expect(locator).toBeInViewport()
+  // A list that has lost its place takes about a second to drop the rows in view.
+  await locator.page().waitForTimeout(2000)
+  await expect(locator).toBeInViewport()
+}
 
 test("a long list keeps its place while an item is open", async ({
   server,
   visit,
 }) => {
-  const { ben, list } = await family(
-    server,
-    Array.from({ length: 150 }, (_, n) => ({ title: `Wish ${n}` }))
-  )
+  const { ben, list } = await family(server, MANY)
   const page = await visit(ben, `/list/${list.id}`)
-  await row(page, "Wish 3").hover()
-  await expect(async () => {
-    await page.mouse.wheel(0, 500)
-    await expect(row(page, "Wish 90")).toBeInViewport({
-      ratio: 1,
-      timeout: 150,
-    })
-  }).toPass({ intervals: [0] })
-  // A tap while the list still moves: its last scroll event comes once it is covered.
-  await row(page, "Wish 90")
-    .getByRole("button")
-    .first()
-    .evaluate(async (target) => {
-      target.scrollIntoView({ block: "center" })
-      await new Promise(requestAnimationFrame)
-      target.click()
-    })
+  const wish = row(page, "Wish 90")
+  await tapWhileScrolling(page, wish, wish.getByRole("button").first())
   await button(page, "Reserve").click()
   await expect(button(page, "Release")).toBeEnabled()
 
   await page.goBack()
-  await expect(button(page, "Release Wish 90")).toBeInViewport()
-  await page.waitForTimeout(500)
-  await expect(button(page, "Release Wish 90")).toBeInViewport()
+  await expectToStayInView(button(page, "Release Wish 90"))
+})
+
+test("a tab keeps its place behind another, and takes no focus there", async ({
+  server,
+  visit,
+}) => {
+  const { ben, items } = await family(server, MANY)
+  for (const { id } of items) await ben.post(`/items/${id}/claims`)
+  const page = await visit(ben, "/my/to-buy")
+  const more = button(page, "More for Wish 210")
+  await tapWhileScrolling(page, more, tab(page, "Settings"))
+  await expect(button(page, "Sign out")).toBeVisible()
+  for (let presses = 0; presses < 20; presses++) {
+    await page.keyboard.press("Tab")
+    await expect(page.locator(":focus", { hasText: /Wish \d/ })).toHaveCount(0)
+  }
+
+  await tab(page, "To buy").click()
+  await expectToStayInView(more)
 })
 
 test("the browser's Back button asks before typed text is lost", async ({

@@ -3,8 +3,6 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
-import { Platform } from "react-native"
-import { enableScreens } from "react-native-screens"
 import { Icon, type IconName } from "@/components/Icon"
 import { TabBar } from "@/components/TabBar"
 import { useInbox, usePushHandling } from "@/hooks/useInbox"
@@ -14,9 +12,7 @@ import { ListsScreen } from "./lists/ListsScreen"
 import { ToBuyScreen } from "./lists/ToBuyScreen"
 import type { TabRoutes } from "./routes"
 import { SettingsScreen } from "./settings/SettingsScreen"
-
-// Phones do this by default. Without it, the tabs behind the open one would take keyboard focus.
-if (Platform.OS === "web") enableScreens()
+import { STACKING } from "./stacking"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 
@@ -36,6 +32,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenLayout={STACKING.screenLayout}
     >
       <Tab.Screen
         name="Lists"

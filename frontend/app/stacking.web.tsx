@@ -10,6 +10,7 @@ const SHOWN: CSSProperties = {
 }
 const COVERED: CSSProperties = { ...SHOWN, visibility: "hidden" }
 
+/** Hides a covered screen or tab but keeps it laid out, or a long list would lose its place. */
 function Layer({ children }: { children: ReactElement }): ReactElement {
   const isOnTop = useIsFocused()
   return (
@@ -19,8 +20,7 @@ function Layer({ children }: { children: ReactElement }): ReactElement {
   )
 }
 
-// The stack would take a covered screen out of the layout, and a long list would
-// lose its place. As a transparent modal it stays laid out, and Layer hides it.
+// The stack takes a covered screen out of the layout, unless a transparent modal covers it.
 export const STACKING: Stacking = {
   screenOptions: { headerShown: false, presentation: "transparentModal" },
   screenLayout: ({ children }) => <Layer>{children}</Layer>,
