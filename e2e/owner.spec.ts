@@ -115,6 +115,20 @@ test("a price survives being saved twice, and its currency carries over", async 
   ])
 })
 
+test("a currency that is picked replaces one that was typed", async ({
+  server,
+  visit,
+}) => {
+  const { page, saved } = await newWish(server, visit)
+  await field(page, "Title").fill("Mug")
+  await field(page, "Price").fill("€ 19,99")
+  await button(page, "Currency: EUR").click()
+  await choose(page, "CHF")
+  await expect(field(page, "Price")).toHaveValue("19.99")
+  await button(page, "Save").click()
+  await expect.poll(saved).toMatchObject([{ price: "19.99", currency: "CHF" }])
+})
+
 test("bad input is named by its field, and a failed save keeps what was typed", async ({
   server,
   visit,

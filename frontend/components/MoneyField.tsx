@@ -1,11 +1,11 @@
 import type { ReactElement } from "react"
-import { useController, useWatch, type Path } from "react-hook-form"
+import { useController, type Path } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
 import { LOCALE } from "@/api/device/locale"
 import { GAP } from "@/constants/layout"
 import type { Editor } from "@/hooks/useEditor"
 import { showMenu } from "@/hooks/useOverlays"
-import { CURRENCIES, formatMoney } from "@/utils/money"
+import { amountForEditing, CURRENCIES, formatMoney } from "@/utils/money"
 import { readPrice } from "@/utils/readPrice"
 import { Field } from "./Field"
 import { PickerButton } from "./PickerButton"
@@ -25,12 +25,21 @@ export function MoneyField<Form extends { currency: string }>({
 }: MoneyFieldProps<Form>): ReactElement {
   const { control } = editor.form
   const { field } = useController({ control, name: "currency" as Path<Form> })
-  const price = readPrice(useWatch({ control, name }), field.value, LOCALE)
+  const typed = useController({ control, name }).field
+  const price = readPrice(typed.value, field.value, LOCALE)
   const currency: string = "currency" in price ? price.currency : field.value
   const hint =
     "amount" in price && price.amount
       ? `Saved as ${formatMoney(price.amount, currency, LOCALE)}`
       : undefined
+
+  function setCurrency(code: string): void {
+    field.onChange(code)
+    // A typed sign, as in "€ 20", would overrule the choice.
+    const reading = readPrice(typed.value, code, LOCALE)
+    if ("amount" in reading && reading.currency !== code)
+      typed.onChange(amountForEditing(reading.amount, LOCALE))
+  }
 
   function chooseCurrency(): void {
     showMenu(
@@ -38,7 +47,7 @@ export function MoneyField<Form extends { currency: string }>({
       CURRENCIES.map((code) => ({
         label: code,
         isSelected: code === currency,
-        onPress: () => field.onChange(code),
+        onPress: () => setCurrency(code),
       }))
     )
   }
