@@ -46,6 +46,7 @@ async function writeServiceWorker(): Promise<void> {
     navigateFallbackAllowlist: [
       new RegExp(`^/(${PAGE_ROOTS.join("|")})?(/|\\?|$)`),
     ],
+    importScripts: ["/notification-taps.js"],
     inlineWorkboxRuntime: true,
     skipWaiting: true,
     clientsClaim: true,

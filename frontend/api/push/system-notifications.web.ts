@@ -1,5 +1,3 @@
-let onTap: ((id: string) => void) | undefined
-
 /** Asks only if the person has never answered. */
 export async function askToNotify(): Promise<void> {
   if (window.Notification?.permission === "default")
@@ -11,12 +9,14 @@ export async function showSystemNotification(
   { title, body }: { title: string; body: string }
 ): Promise<void> {
   if (window.Notification?.permission !== "granted") return
-  new Notification(title, { body, tag: "inbox" }).onclick = () => {
-    window.focus()
-    onTap?.(id)
-  }
+  // Chrome on Android shows only a service worker's notifications.
+  const worker = await navigator.serviceWorker.ready
+  await worker.showNotification(title, { body, tag: "inbox", data: id })
 }
 
+/** The service worker passes taps on, in public/notification-taps.js. */
 export function onSystemNotificationTap(handler: (id: string) => void): void {
-  onTap = handler
+  navigator.serviceWorker?.addEventListener("message", ({ data }) =>
+    handler(data)
+  )
 }
