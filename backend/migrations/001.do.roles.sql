@@ -36,8 +36,8 @@ begin
   raise exception using errcode = 'WL000', message = code;
 end $$;
 
--- Held by whatever checks a list's state and then writes. It is advisory, so
--- that a giver's write leaves no lock on a row of the owner's.
+-- Held by whatever checks a list's state and then writes. It is advisory,
+-- since no policy lets a giver lock a row of the owner's.
 create function lock_list(list uuid) returns void
 return pg_advisory_xact_lock(hashtextextended(list::text, 0));
 

@@ -68,7 +68,10 @@ create policy own on notifications using (profile_id = me());
 
 -- Lists
 
-grant select, delete, insert (title, occasion, event_date, note),
+-- Lists and items are readable by column, which leaves out the system columns.
+-- A giver's foreign key locks the row that it names, and xmax would show that.
+grant select (id, owner_id, title, occasion, event_date, note, created_at, updated_at),
+  delete, insert (title, occasion, event_date, note),
   update (title, occasion, event_date, note, updated_at) on lists to wishlist_caller;
 create policy owner on lists using (owner_id = me());
 create policy givers on lists for select using (id in (select * from my_giving_lists()));
@@ -83,7 +86,11 @@ create policy leaving on list_members for delete using (
 
 -- No grant covers is_suggestion, list_id or created_by once a row exists, and
 -- none allows a delete.
-grant select, insert (list_id, title, url, price, currency, quantity, priority, note),
+grant select (
+    id, list_id, created_by, is_secret, is_suggestion, sort, deleted_at, json_fields,
+    title, url, price, currency, quantity, priority, note, image_id
+  ),
+  insert (list_id, title, url, price, currency, quantity, priority, note),
   update (title, url, price, currency, quantity, priority, note, image_id, sort)
   on items to wishlist_caller;
 create policy owner on items

@@ -28,6 +28,17 @@ test("the owner's own SQL finds no claims, comments, chat or suggestions", async
   }
 })
 
+test.each(["lists", "items"])(
+  "the owner cannot read the lock that a giver's write leaves on %s",
+  async (table) => {
+    const { anna } = await family(server)
+    expect(await server.sqlAs(anna, `select * from ${table}`)).toHaveLength(1)
+    await expect(
+      server.sqlAs(anna, `select xmax from ${table}`)
+    ).rejects.toMatchObject({ code: "42501" })
+  }
+)
+
 test("a connection with no caller gets nothing", async () => {
   await family(server)
   await withClient(server.engine.pool, async (client) => {

@@ -43,17 +43,44 @@ export const RELATIONS = {
   ],
 }
 
-// xmin shows a row that was rewritten, even with the same values.
+// xmin shows a row that was rewritten, even with the same values, and xmax one that was locked.
 const EVERY_ROW = [...RELATIONS.visible, ...RELATIONS.empty]
   .map((name) => {
-    const version = name.endsWith("_replies") ? "null" : "xmin::text"
-    return `select '${name}' as name, ${version} as version, row_to_json(t)::text as row from ${name} t`
+    const system = /^(lists|items|.*_replies)$/.test(name)
+      ? "null as version, null as lock"
+      : "xmin::text as version, nullif(xmax::text, '0') as lock"
+    return `select '${name}' as name, ${system}, row_to_json(t)::text as row from ${name} t`
   })
   .join(" union all ")
 
+// A vacuum may clear an old lock at any moment, which is no change of a giver's.
+const lastLocks = new Map()
+
+/** The owner may not read the system columns of lists and items, so the operator reads their xmin. */
+async function withVersions(server, rows) {
+  const idOf = (row) => JSON.parse(row).id
+  const written = await server.sql(
+    `select id, xmin::text from lists where id = any ($1)
+     union all select id, xmin::text from items where id = any ($1)`,
+    [rows.filter(({ version }) => !version).map(({ row }) => idOf(row))]
+  )
+  return rows.map(({ name, row, version, lock }) => {
+    if (lock) lastLocks.set(row, lock)
+    return {
+      name,
+      row,
+      version: version ?? written.find(({ id }) => id === idOf(row))?.xmin,
+      lock: lastLocks.get(row),
+    }
+  })
+}
+
 export async function rowsOfOwner({ server, owner }) {
   try {
-    return await server.sqlAs(owner, `${EVERY_ROW} order by name, row`)
+    return await withVersions(
+      server,
+      await server.sqlAs(owner, `${EVERY_ROW} order by name, row`)
+    )
   } catch (error) {
     if (error.message === "signed_out") return []
     throw error
