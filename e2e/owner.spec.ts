@@ -121,6 +121,9 @@ test("a currency that is picked replaces one that was typed", async ({
 }) => {
   const { page, saved } = await newWish(server, visit)
   await field(page, "Title").fill("Mug")
+  await field(page, "Price").fill("about 20")
+  await button(page, "Save").click()
+  await expect(field(page, "Price")).toBeFocused()
   await field(page, "Price").fill("€ 19,99")
   await button(page, "Currency: EUR").click()
   await choose(page, "CHF")
