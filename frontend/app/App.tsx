@@ -10,14 +10,15 @@ import {
 import { PaperProvider } from "react-native-paper"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { queryClient } from "@/api/cache/query-client"
-import { FaultBoundary } from "@/components/FaultBoundary"
-import { Icon, type IconName } from "@/components/Icon"
-import { Sheet } from "@/components/Sheet"
-import { Toast } from "@/components/Toast"
+import { Icon } from "@/components/Icon"
+import type { IconName } from "@/constants/icons"
 import { COLUMN_WIDTH } from "@/constants/layout"
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme"
 import { useStartup } from "@/hooks/useStartup"
 import { Entrance } from "./Entrance"
+import { FaultBoundary } from "./FaultBoundary"
+import { Sheet } from "./Sheet"
+import { Toast } from "./Toast"
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
   icon: ({ name, color, size }) => (

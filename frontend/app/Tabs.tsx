@@ -3,16 +3,17 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
-import { Icon, type IconName } from "@/components/Icon"
-import { TabBar } from "@/components/TabBar"
+import { Icon } from "@/components/Icon"
+import type { IconName } from "@/constants/icons"
 import { useInbox, usePushHandling } from "@/hooks/useInbox"
 import { ExchangesScreen } from "./exchanges/ExchangesScreen"
 import { InboxScreen } from "./inbox/InboxScreen"
 import { ListsScreen } from "./lists/ListsScreen"
-import { ToBuyScreen } from "./lists/ToBuyScreen"
 import type { TabRoutes } from "./routes"
 import { SettingsScreen } from "./settings/SettingsScreen"
 import { STACKING } from "./stacking"
+import { TabBar } from "./TabBar"
+import { ToBuyScreen } from "./to-buy/ToBuyScreen"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
 import type { Colors } from "@/constants/colors"
+import type { IconName } from "@/constants/icons"
 import { RADIUS } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Tappable } from "./Tappable"
 import { Words } from "./Words"
 

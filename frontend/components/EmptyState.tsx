@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import type { IconName } from "@/constants/icons"
 import { useColors } from "@/hooks/useColors"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Words } from "./Words"
 
 type EmptyStateProps = {

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, Text } from "react-native"
 import glyphs from "@/assets/icons.json"
-
-export type IconName = keyof typeof glyphs
+import type { IconName } from "@/constants/icons"
 
 type IconProps = { name: IconName; color?: string; size?: number }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import type { Colors } from "@/constants/colors"
+import type { IconName } from "@/constants/icons"
 import { useColors } from "@/hooks/useColors"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Tappable } from "./Tappable"
 
 type IconButtonProps = {

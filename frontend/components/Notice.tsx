@@ -1,9 +1,10 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
 import { toneColors, type Tone } from "@/constants/colors"
+import type { IconName } from "@/constants/icons"
 import { GUTTER } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Words } from "./Words"
 
 type NoticeProps = Pick<ViewProps, "role"> & {

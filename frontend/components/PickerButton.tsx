@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
+import type { IconName } from "@/constants/icons"
 import { RADIUS } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Tappable } from "./Tappable"
 import { Words } from "./Words"
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { toneColors, type Tone } from "@/constants/colors"
+import type { IconName } from "@/constants/icons"
 import { useColors } from "@/hooks/useColors"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 
 type RowIconProps = { name: IconName; tone?: Tone }
 

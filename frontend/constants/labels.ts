@@ -1,5 +1,5 @@
 import type { Occasion, Priority } from "@wishlist/contract"
-import type { IconName } from "@/components/Icon"
+import type { IconName } from "@/constants/icons"
 
 export const OCCASIONS: Record<Occasion, string> = {
   birthday: "Birthday",

@@ -9,11 +9,11 @@ import type {
 import { keys } from "@/api/cache/keys"
 import { refresh } from "@/api/cache/query-client"
 import { storeMyClaim } from "@/api/cache/updates"
+import { askFirst, showMenu, type MenuAction } from "@/api/overlays"
 import { hasCode } from "@/api/rest/api-error"
 import { rest } from "@/api/rest/client"
 import { myClaim, unitsLeft } from "@/utils/giftState"
 import { useOverview } from "./useOverview"
-import { askFirst, showMenu, type MenuAction } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
 // Release takes Reserve's place, so the second half of a double tap must not land on it.

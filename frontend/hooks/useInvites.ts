@@ -9,9 +9,9 @@ import { setStringAsync } from "expo-clipboard"
 import { keys } from "@/api/cache/keys"
 import { patch } from "@/api/cache/query-client"
 import { CAN_SHARE, openShareMenu } from "@/api/device/sharing"
+import { askFirst, showToast } from "@/api/overlays"
 import { rest } from "@/api/rest/client"
 import { shareText } from "@/utils/shareText"
-import { askFirst, showToast } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
 export type InviteActions = {

@@ -8,10 +8,10 @@ import type {
 import { keys } from "@/api/cache/keys"
 import { queryClient, refresh } from "@/api/cache/query-client"
 import { dropItem } from "@/api/cache/updates"
+import { askFirst } from "@/api/overlays"
 import { rest } from "@/api/rest/client"
 import { myClaim } from "@/utils/giftState"
 import { useTopic } from "./useLive"
-import { askFirst } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
 function cachedRow(id: string): { item?: ItemDetail; fetchedAt?: number } {

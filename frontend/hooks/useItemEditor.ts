@@ -4,12 +4,12 @@ import { rememberCurrency, startingCurrency } from "@/api/cache/last-currency"
 import { storeItem } from "@/api/cache/updates"
 import { LOCALE } from "@/api/device/locale"
 import { pickPhoto, readPhoto } from "@/api/device/photos"
+import { showToast } from "@/api/overlays"
 import { ApiError } from "@/api/rest/api-error"
 import { rest } from "@/api/rest/client"
 import { itemFormSchema, type ItemForm } from "@/utils/formSchemas"
 import { amountForEditing } from "@/utils/money"
 import { useEditor, type Editor } from "./useEditor"
-import { showToast } from "./useOverlays"
 
 export type PhotoChoice = {
   /** A path on the server, or a local address once another photo is picked. */

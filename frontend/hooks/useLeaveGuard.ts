@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useEffect, useState } from "react"
-import { askFirst } from "./useOverlays"
+import { askFirst } from "@/api/overlays"
 
 /** Asks before typed text is lost. */
 export function useLeaveGuard(hasChanges: boolean): void {

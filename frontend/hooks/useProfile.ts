@@ -10,9 +10,9 @@ import { endSession } from "@/api/auth/session"
 import { useCredentials } from "@/api/auth/session-store"
 import { keys } from "@/api/cache/keys"
 import { queryClient } from "@/api/cache/query-client"
+import { askFirst } from "@/api/overlays"
 import { rest, signOut } from "@/api/rest/client"
 import { useEditor, type Editor } from "./useEditor"
-import { askFirst } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
 export function useProfile(): UseQueryResult<Profile> {

@@ -2,8 +2,8 @@ import type { OwnerItem } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
 import { refresh } from "@/api/cache/query-client"
 import { patchItems } from "@/api/cache/updates"
+import type { MenuAction } from "@/api/overlays"
 import { rest } from "@/api/rest/client"
-import type { MenuAction } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
 type Reorder = {

@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { Member } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
 import { patch } from "@/api/cache/query-client"
+import { askFirst } from "@/api/overlays"
 import { rest } from "@/api/rest/client"
-import { askFirst } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
 export function useRoster(listId: string): {

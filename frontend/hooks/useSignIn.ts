@@ -8,9 +8,9 @@ import {
 import { updateArrival } from "@/api/auth/arrival"
 import { beginSession } from "@/api/auth/session"
 import { signInWithProvider } from "@/api/auth/social"
+import { showToast } from "@/api/overlays"
 import { rest } from "@/api/rest/client"
 import { useEditor, type Editor } from "./useEditor"
-import { showToast } from "./useOverlays"
 import { useWrite } from "./useWrite"
 
 async function requestCode({ email }: { email: string }): Promise<void> {

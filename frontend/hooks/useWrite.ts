@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react"
+import { showToast } from "@/api/overlays"
 import { hasCode, messageOf } from "@/api/rest/api-error"
-import { showToast } from "./useOverlays"
 
 export type Write = (work: () => Promise<unknown>) => void
 

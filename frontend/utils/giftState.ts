@@ -4,8 +4,8 @@ import type {
   GiverList,
   HistoryEntry,
 } from "@wishlist/contract"
-import type { IconName } from "@/components/Icon"
 import type { Tone } from "@/constants/colors"
+import type { IconName } from "@/constants/icons"
 import { nameOf } from "./words"
 
 export type Badge = { label: string; tone: Tone; icon?: IconName }

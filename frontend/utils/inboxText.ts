@@ -1,5 +1,5 @@
 import type { InboxEntry, NotificationKind } from "@wishlist/contract"
-import type { IconName } from "@/components/Icon"
+import type { IconName } from "@/constants/icons"
 
 const KINDS: Record<NotificationKind, [IconName, string]> = {
   item_changed: ["pencil-outline", "A gift you are giving was changed"],

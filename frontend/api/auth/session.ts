@@ -5,7 +5,7 @@ import { persistCache } from "@/api/cache/persistence"
 import { queryClient } from "@/api/cache/query-client"
 import { readSecret, writeSecret } from "@/api/device/secure-store"
 import { wipeTraces } from "@/api/device/traces"
-import { dismissOverlays } from "@/hooks/useOverlays"
+import { dismissOverlays } from "@/api/overlays"
 import { forgetArrival, updateArrival, useArrival } from "./arrival"
 import { useCredentials, type Credentials } from "./session-store"
 

@@ -5,8 +5,8 @@ import {
   type QueryKey,
 } from "@tanstack/react-query"
 import type { ItemDetail } from "@wishlist/contract"
+import { showToast } from "@/api/overlays"
 import { hasCode, messageOf } from "@/api/rest/api-error"
-import { showToast } from "@/hooks/useOverlays"
 import { keys } from "./keys"
 
 export const queryClient = new QueryClient({

@@ -1,6 +1,7 @@
 import type { Person } from "@wishlist/contract"
 import { useState, type ReactElement } from "react"
 import { FlatList } from "react-native"
+import { showMenu } from "@/api/overlays"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
@@ -14,7 +15,6 @@ import { SectionTitle } from "@/components/SectionTitle"
 import { StackScreen } from "@/components/StackScreen"
 import { Wrap } from "@/components/Wrap"
 import { useExclusions, useLiveExchange } from "@/hooks/useExchanges"
-import { showMenu } from "@/hooks/useOverlays"
 import {
   directionsOf,
   pairUp,

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ListSummary } from "@wishlist/contract"
 import type { ReactElement } from "react"
+import { showMenu } from "@/api/overlays"
 import { Row } from "@/components/Row"
 import { RowIcon } from "@/components/RowIcon"
 import { useLists } from "@/hooks/useLists"
-import { showMenu } from "@/hooks/useOverlays"
 
 type LinkedListRowProps = {
   linkedListId: string | null

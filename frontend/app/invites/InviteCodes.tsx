@@ -8,11 +8,11 @@ import { useState, type ReactElement } from "react"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { Choices } from "@/components/Choices"
-import { InviteRow } from "@/components/InviteRow"
 import { Loaded } from "@/components/Loaded"
 import { SectionTitle } from "@/components/SectionTitle"
 import { useInvites } from "@/hooks/useInvites"
 import { counted } from "@/utils/words"
+import { InviteRow } from "./InviteRow"
 
 const VALIDITIES = Object.fromEntries(
   INVITE_DAYS.map((days) => [days, counted(days, "day")])

@@ -5,9 +5,7 @@ import { Chip } from "@/components/Chip"
 import { Choices } from "@/components/Choices"
 import { Form } from "@/components/Form"
 import { MoneyField } from "@/components/MoneyField"
-import { PhotoField } from "@/components/PhotoField"
 import { StackScreen } from "@/components/StackScreen"
-import { Stepper } from "@/components/Stepper"
 import { TextField } from "@/components/TextField"
 import { Wrap } from "@/components/Wrap"
 import { PRIORITIES } from "@/constants/labels"
@@ -15,6 +13,8 @@ import { useItemEditor } from "@/hooks/useItemEditor"
 import { useExit } from "@/hooks/useLeaveGuard"
 import { splitSharedText } from "@/utils/formSchemas"
 import type { ScreenFor } from "../routes"
+import { PhotoField } from "./PhotoField"
+import { Stepper } from "./Stepper"
 
 export function ItemEditorScreen({
   route,

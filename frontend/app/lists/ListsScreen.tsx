@@ -7,7 +7,6 @@ import { AddButton } from "@/components/AddButton"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
-import { GivingProgress } from "@/components/GivingProgress"
 import { Loaded } from "@/components/Loaded"
 import { Row } from "@/components/Row"
 import { RowIcon } from "@/components/RowIcon"
@@ -21,6 +20,7 @@ import { useLists } from "@/hooks/useLists"
 import { describeList } from "@/utils/describeList"
 import { counted, dotted } from "@/utils/words"
 import { JoinButton } from "../invites/JoinButton"
+import { GivingProgress } from "./GivingProgress"
 
 const SECTIONS = [
   {

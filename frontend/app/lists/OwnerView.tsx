@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { OwnerItem, OwnerList } from "@wishlist/contract"
 import type { ReactElement } from "react"
+import { showMenu } from "@/api/overlays"
 import { AddButton } from "@/components/AddButton"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
@@ -8,13 +9,12 @@ import { EmptyState } from "@/components/EmptyState"
 import { IconButton } from "@/components/IconButton"
 import { ItemList } from "@/components/ItemList"
 import { Notice } from "@/components/Notice"
-import { WishRow } from "@/components/WishRow"
 import { Words } from "@/components/Words"
 import { OWNER_PROMISE } from "@/constants/labels"
 import { useDeleteItem } from "@/hooks/useItem"
 import { useListExits } from "@/hooks/useLists"
-import { showMenu } from "@/hooks/useOverlays"
 import { useReorder } from "@/hooks/useReorder"
+import { WishRow } from "./WishRow"
 
 type OwnerProps = { list: OwnerList }
 

@@ -2,11 +2,11 @@ import type { ListDetail } from "@wishlist/contract"
 import type { ReactElement } from "react"
 import { Button } from "@/components/Button"
 import { Loaded } from "@/components/Loaded"
-import { SortableWishes } from "@/components/SortableWishes"
 import { StackScreen } from "@/components/StackScreen"
 import { useKnownList } from "@/hooks/useLists"
 import { useReorder } from "@/hooks/useReorder"
 import type { ScreenFor } from "../routes"
+import { SortableWishes } from "./SortableWishes"
 
 function Wishes({ list }: { list: ListDetail }): ReactElement {
   return <SortableWishes items={list.items} onMove={useReorder(list).move} />

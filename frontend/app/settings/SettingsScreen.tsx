@@ -8,9 +8,9 @@ import { Row } from "@/components/Row"
 import { Screen } from "@/components/Screen"
 import { Scroll } from "@/components/Scroll"
 import { SectionTitle } from "@/components/SectionTitle"
-import { SwitchRow } from "@/components/SwitchRow"
 import { useColors } from "@/hooks/useColors"
 import { useAccountActions, useProfile } from "@/hooks/useProfile"
+import { SwitchRow } from "./SwitchRow"
 
 const SWITCHES = [
   ["gifts", "Gifts I reserved", "When one is changed or removed"],

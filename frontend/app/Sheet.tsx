@@ -1,15 +1,15 @@
 import { useEffect, type ReactElement } from "react"
 import { Keyboard, Modal, Pressable, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { closeSheet, useOverlays, type SheetContent } from "@/api/overlays"
+import { Block } from "@/components/Block"
+import { Button } from "@/components/Button"
+import { Icon } from "@/components/Icon"
+import { Row } from "@/components/Row"
+import { Scroll } from "@/components/Scroll"
+import { Words } from "@/components/Words"
 import { COLUMN_WIDTH, GUTTER } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
-import { closeSheet, useOverlays, type SheetContent } from "@/hooks/useOverlays"
-import { Block } from "./Block"
-import { Button } from "./Button"
-import { Icon } from "./Icon"
-import { Row } from "./Row"
-import { Scroll } from "./Scroll"
-import { Words } from "./Words"
 
 function closingFirst(action: () => void): () => void {
   return () => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { Words } from "@/components/Words"
 import { useColors } from "@/hooks/useColors"
 import type { Progress } from "@/utils/giftState"
 import { dotted } from "@/utils/words"
-import { Words } from "./Words"
 
 /** For givers only. The owner's replies do not hold these numbers. */
 export function GivingProgress({

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { Field } from "@/components/Field"
+import { IconButton } from "@/components/IconButton"
+import { Words } from "@/components/Words"
 import { RADIUS } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
-import { Field } from "./Field"
-import { IconButton } from "./IconButton"
-import { Words } from "./Words"
 
 type StepperProps = {
   label: string

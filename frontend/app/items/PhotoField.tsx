@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
+import { Button } from "@/components/Button"
+import { Field } from "@/components/Field"
+import { Photo } from "@/components/Photo"
+import { Wrap } from "@/components/Wrap"
 import type { PhotoChoice } from "@/hooks/useItemEditor"
-import { Button } from "./Button"
-import { Field } from "./Field"
-import { Photo } from "./Photo"
-import { Wrap } from "./Wrap"
 
 type PhotoFieldProps = { photo: PhotoChoice }
 

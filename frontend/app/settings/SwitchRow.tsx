@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
+import { Icon } from "@/components/Icon"
+import { Row } from "@/components/Row"
 import { useColors } from "@/hooks/useColors"
-import { Icon } from "./Icon"
-import { Row } from "./Row"
 
 type SwitchRowProps = {
   title: string

@@ -5,16 +5,16 @@ import {
   type NativeScrollEvent,
   type ScrollView,
 } from "react-native"
+import { Block } from "@/components/Block"
+import { Button } from "@/components/Button"
+import { Loaded } from "@/components/Loaded"
+import { Scroll } from "@/components/Scroll"
+import { Words } from "@/components/Words"
 import { GAP } from "@/constants/layout"
 import { useMarkThreadRead } from "@/hooks/useInbox"
 import { useMessages, type ThreadId } from "@/hooks/useThread"
-import { Block } from "./Block"
-import { Button } from "./Button"
 import { Composer } from "./Composer"
-import { Loaded } from "./Loaded"
 import { MessageLine } from "./MessageLine"
-import { Scroll } from "./Scroll"
-import { Words } from "./Words"
 
 type ThreadProps = ThreadId & {
   emptyText: string

@@ -1,9 +1,9 @@
 import type { OwnerItem } from "@wishlist/contract"
 import type { ReactElement } from "react"
-import { ItemFacts } from "./ItemFacts"
-import { Photo } from "./Photo"
-import { Row } from "./Row"
-import { Wrap } from "./Wrap"
+import { ItemFacts } from "@/components/ItemFacts"
+import { Photo } from "@/components/Photo"
+import { Row } from "@/components/Row"
+import { Wrap } from "@/components/Wrap"
 
 type WishRowProps = {
   item: OwnerItem

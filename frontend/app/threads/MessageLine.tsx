@@ -2,11 +2,11 @@ import type { Message } from "@wishlist/contract"
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { LOCALE } from "@/api/device/locale"
+import { Words } from "@/components/Words"
+import { Wrap } from "@/components/Wrap"
 import { GUTTER } from "@/constants/layout"
 import { formatMoment } from "@/utils/dates"
 import { nameOf } from "@/utils/words"
-import { Words } from "./Words"
-import { Wrap } from "./Wrap"
 
 type MessageLineProps = { message: Message }
 

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { Tappable } from "@/components/Tappable"
+import { Words } from "@/components/Words"
 import { useColors } from "@/hooks/useColors"
-import { Tappable } from "./Tappable"
-import { Words } from "./Words"
 
 /** The stock bar cuts large labels short, and reads icon glyphs into each tab's name. */
 export function TabBar({

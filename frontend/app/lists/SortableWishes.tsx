@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
 import Sortable from "react-native-sortables"
+import { Icon } from "@/components/Icon"
+import { Row } from "@/components/Row"
 import { TOUCH_TARGET } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
-import { Icon } from "./Icon"
-import { Row } from "./Row"
 
 type SortableWishesProps = {
   items: OwnerItem[]

@@ -2,13 +2,13 @@ import { formatInviteCode, type Invite } from "@wishlist/contract"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { LOCALE } from "@/api/device/locale"
+import { Block } from "@/components/Block"
+import { Button } from "@/components/Button"
+import { Words } from "@/components/Words"
+import { Wrap } from "@/components/Wrap"
 import { useColors } from "@/hooks/useColors"
 import type { InviteActions } from "@/hooks/useInvites"
 import { formatDay } from "@/utils/dates"
-import { Block } from "./Block"
-import { Button } from "./Button"
-import { Words } from "./Words"
-import { Wrap } from "./Wrap"
 
 type InviteRowProps = { invite: Invite; actions: InviteActions }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { Platform, StyleSheet, View } from "react-native"
+import { BottomBar } from "@/components/BottomBar"
+import { IconButton } from "@/components/IconButton"
+import { Problem } from "@/components/Problem"
+import { TextField } from "@/components/TextField"
 import { useComposer, type ThreadId } from "@/hooks/useThread"
-import { BottomBar } from "./BottomBar"
-import { IconButton } from "./IconButton"
-import { Problem } from "./Problem"
-import { TextField } from "./TextField"
 
 type ComposerProps = { thread: ThreadId; label: string }
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react"
 import { Loaded } from "@/components/Loaded"
 import { Notice } from "@/components/Notice"
 import { StackScreen } from "@/components/StackScreen"
-import { Thread } from "@/components/Thread"
 import { useLiveList } from "@/hooks/useLists"
 import type { ScreenFor } from "../routes"
+import { Thread } from "./Thread"
 
 export function ChatScreen({ route }: ScreenFor<"Chat">): ReactElement {
   const query = useLiveList(route.params.id)

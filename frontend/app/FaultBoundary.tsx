@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from "react"
 import { reloadAppAsync } from "expo"
-import { Button } from "./Button"
-import { Screen } from "./Screen"
-import { Welcome } from "./Welcome"
+import { Button } from "@/components/Button"
+import { Screen } from "@/components/Screen"
+import { Welcome } from "@/components/Welcome"
 
 type FaultBoundaryProps = { children: ReactNode }
 

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from "react"
 import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useOverlays } from "@/api/overlays"
+import { Words } from "@/components/Words"
 import { ADD_BUTTON_CLEARANCE, GUTTER } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
-import { useOverlays } from "@/hooks/useOverlays"
-import { Words } from "./Words"
 
 const SHOWN_MS = 4000
 

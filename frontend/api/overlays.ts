@@ -1,5 +1,5 @@
 import { create } from "zustand"
-import type { IconName } from "@/components/Icon"
+import type { IconName } from "@/constants/icons"
 
 export type MenuAction = {
   label: string

@@ -1,0 +1,3 @@
+import type glyphs from "@/assets/icons.json"
+
+export type IconName = keyof typeof glyphs
