@@ -4,6 +4,7 @@ export const PAGE_ROOTS = [
   "list",
   "item",
   "exchange",
+  "group",
   "my",
   "signed-in",
 ] as const
