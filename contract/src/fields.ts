@@ -18,18 +18,29 @@ export const currencySchema = z
 
 const NOT_AN_AMOUNT = "Enter an amount with up to two decimals, such as 12.34"
 
-export const moneySchema = z
-  .string({ error: NOT_AN_AMOUNT })
-  .trim()
-  .refine((amount) => !amount.startsWith("-"), {
-    error: "The amount cannot be negative",
-    abort: true,
-  })
-  .regex(/^\d{1,15}(\.\d{1,2})?$/, { error: NOT_AN_AMOUNT, abort: true })
-  .refine(
-    (amount) => Number(amount) <= LIMITS.price,
-    `The amount cannot be more than ${LIMITS.price}`
-  )
+function amountSchema(name: string, max: number): z.ZodString {
+  return z
+    .string({ error: NOT_AN_AMOUNT })
+    .trim()
+    .refine((amount) => !amount.startsWith("-"), {
+      error: "The amount cannot be negative",
+      abort: true,
+    })
+    .regex(/^\d{1,15}(\.\d{1,2})?$/, { error: NOT_AN_AMOUNT, abort: true })
+    .refine(
+      (amount) => Number(amount) <= max,
+      `A ${name} cannot be more than ${max}`
+    )
+}
+
+/** A wish's price. */
+export const moneySchema = amountSchema("price", LIMITS.price)
+
+/** Bounded only by its column, numeric(10,2): 150000 rupiah is a small gift. */
+export const budgetSchema = amountSchema("budget", 99_999_999.99).refine(
+  (amount) => Number(amount) > 0,
+  "The budget must be more than 0"
+)
 
 const NOT_A_QUANTITY = `Choose a quantity from 1 to ${LIMITS.quantity}`
 
