@@ -32,7 +32,7 @@ export function ItemFacts({
     <>
       {!!facts && <Words kind={isLarge ? "title" : "detail"}>{facts}</Words>}
       {item.priority === "high" && (
-        <Pill label="Top wish" tone="danger" icon="star" />
+        <Pill label="Top wish" tone="violet" icon="star" />
       )}
     </>
   )

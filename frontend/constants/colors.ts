@@ -14,6 +14,14 @@ export const LIGHT = {
   amberBar: "#D98016",
   danger: "#B01E28",
   dangerSoft: "#FCE5E5",
+  violet: "#6741B8",
+  violetSoft: "#ECE6FA",
+  green: "#1B6B3A",
+  greenSoft: "#DDF1E2",
+  teal: "#0B6670",
+  tealSoft: "#D7F0F2",
+  pink: "#A12A6E",
+  pinkSoft: "#FAE3F0",
   scrim: "rgba(8, 14, 20, 0.5)",
 }
 
@@ -35,10 +43,26 @@ export const DARK: Colors = {
   amberBar: "#F2B35F",
   danger: "#FF8F88",
   dangerSoft: "#3D1819",
+  violet: "#BEA8F7",
+  violetSoft: "#2A2148",
+  green: "#7FD39B",
+  greenSoft: "#14301E",
+  teal: "#6FD0DA",
+  tealSoft: "#0F2F34",
+  pink: "#F49BCB",
+  pinkSoft: "#3A1A2C",
   scrim: "rgba(0, 0, 0, 0.65)",
 }
 
-export type Tone = "neutral" | "accent" | "amber" | "danger"
+export type Tone =
+  | "neutral"
+  | "accent"
+  | "amber"
+  | "danger"
+  | "violet"
+  | "green"
+  | "teal"
+  | "pink"
 
 export function toneColors(
   colors: Colors,

@@ -46,6 +46,39 @@ export function formatDay(moment: string, locale: string): string {
   return format(new Date(moment), "day", locale)
 }
 
+export function formatDayAndTime(moment: string, locale: string): string {
+  return format(new Date(moment), "dayAndTime", locale)
+}
+
+const DAY_MS = 24 * 60 * 60 * 1000
+const NEAR_DAYS = 60
+
+/** Below zero once the day has passed. */
+export function daysUntil(calendarDate: string, now = new Date()): number {
+  const today = fromCalendarDate(toCalendarDate(now))
+  return Math.round(
+    (fromCalendarDate(calendarDate).getTime() - today.getTime()) / DAY_MS
+  )
+}
+
+export function hasPassed(calendarDate: string | null): boolean {
+  return calendarDate !== null && daysUntil(calendarDate) < 0
+}
+
+/** "in 12 days" for a day that is near, and otherwise its date. */
+export function formatNearDate(
+  calendarDate: string,
+  locale: string,
+  now = new Date()
+): string {
+  const days = daysUntil(calendarDate, now)
+  if (Math.abs(days) > NEAR_DAYS)
+    return formatCalendarDate(calendarDate, locale)
+  if (days > 1) return `in ${days} days`
+  if (days < -1) return `${-days} days ago`
+  return ["yesterday", "today", "tomorrow"][days + 1]!
+}
+
 /** As much of a moment as tells it apart from now. */
 export function formatMoment(
   moment: string | number,
