@@ -1,28 +1,43 @@
 import { z } from "zod"
+import { emailSchema } from "./email"
 import { idSchema } from "./fields"
+import { readInviteCode } from "./invites"
 import { LIMITS } from "./limits"
 import { FORMER_MEMBER, SECRET_GIVER } from "./people"
 import { lineSchema } from "./text"
 
-const NOT_AN_ADDRESS = "Enter an e-mail address, such as name@example.org"
+export * from "./email"
 
-export const emailSchema = z
-  .string({ error: NOT_AN_ADDRESS })
-  .trim()
-  .toLowerCase()
-  .max(254, { error: NOT_AN_ADDRESS, abort: true })
-  .regex(z.regexes.html5Email, { error: NOT_AN_ADDRESS, abort: true })
-  .regex(/@.+\./, NOT_AN_ADDRESS)
+/** The invite that a person came by. An invite-only server needs it for a new account. */
+const pendingInviteSchema = z
+  .string()
+  .max(LIMITS.url)
+  .overwrite((text) => readInviteCode(text) ?? "")
+  .optional()
 
 const NOT_A_CODE = "Enter the six digits from the e-mail"
 
-export const codeRequestSchema = z.object({ email: emailSchema })
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  invite: pendingInviteSchema,
+})
+export type CodeRequest = z.infer<typeof codeRequestSchema>
+
 export const codeAnswerSchema = codeRequestSchema.extend({
   code: z
     .string({ error: NOT_A_CODE })
     .overwrite((code) => code.normalize("NFKC").replace(/[\s-]/g, ""))
     .regex(/^\d{6}$/, NOT_A_CODE),
 })
+export type CodeAnswer = z.infer<typeof codeAnswerSchema>
+
+/** The mailed link opens this page. Its fragment, which reaches no log, holds a `SignInLink` as a query string. */
+export const SIGN_IN_LINK_PATH = "/sign-in"
+
+export const signInLinkSchema = codeRequestSchema.extend({
+  secret: z.string().min(1).max(200),
+})
+export type SignInLink = z.infer<typeof signInLinkSchema>
 
 const LABELS = [FORMER_MEMBER, SECRET_GIVER].map((name) => name.toLowerCase())
 
@@ -92,6 +107,7 @@ export type SocialCode = z.infer<typeof socialCodeSchema>
 export const socialTokenSchema = z.object({ idToken: opaqueSchema })
 export const socialProofSchema = socialTokenSchema.extend({
   nonce: opaqueSchema,
+  invite: pendingInviteSchema,
 })
 export type SocialProof = z.infer<typeof socialProofSchema>
 
