@@ -1,0 +1,17 @@
+// One download for every screen that a list paints without. Open them with `later`.
+import "@/utils/zodSetup"
+
+export { ExchangeEditorScreen } from "./exchanges/ExchangeEditorScreen"
+export { ExchangeInvitesScreen } from "./exchanges/ExchangeInvitesScreen"
+export { ExchangeScreen } from "./exchanges/ExchangeScreen"
+export { ExclusionsScreen } from "./exchanges/ExclusionsScreen"
+export { Invitation } from "./invites/Invitation"
+export { JoinScreen } from "./invites/JoinScreen"
+export { ItemEditorScreen } from "./items/ItemEditorScreen"
+export { ItemScreen } from "./items/ItemScreen"
+export { ListEditorScreen } from "./lists/ListEditorScreen"
+export { ListPeopleScreen } from "./lists/ListPeopleScreen"
+export { RenameScreen } from "./settings/RenameScreen"
+export { NameScreen } from "./sign-in/NameScreen"
+export { SignInScreen } from "./sign-in/SignInScreen"
+export { ChatScreen } from "./threads/ChatScreen"
