@@ -6,5 +6,6 @@ export const PAGE_ROOTS = [
   "exchange",
   "group",
   "my",
+  "sign-in",
   "signed-in",
 ] as const
