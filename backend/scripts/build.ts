@@ -4,9 +4,10 @@ import manifest from "../../package.json"
 
 // Runs in the repository's root. Libraries stay outside the bundle, as the package's dependencies.
 
-for (const folder of ["dist/server", "dist/migrations"])
-  fs.rmSync(folder, { recursive: true, force: true })
-fs.cpSync("backend/migrations", "dist/migrations", { recursive: true })
+for (const folder of ["server", "migrations", "sql"])
+  fs.rmSync(`dist/${folder}`, { recursive: true, force: true })
+for (const folder of ["migrations", "sql"])
+  fs.cpSync(`backend/${folder}`, `dist/${folder}`, { recursive: true })
 
 await build({
   entryPoints: ["backend/src/main.ts"],

@@ -4,4 +4,5 @@ import { fileURLToPath } from "node:url"
 export const MIGRATIONS_DIR = fileURLToPath(
   new URL("../migrations", import.meta.url)
 )
+export const SQL_DIR = fileURLToPath(new URL("../sql", import.meta.url))
 export const WEB_DIR = fileURLToPath(new URL("../web", import.meta.url))

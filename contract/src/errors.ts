@@ -7,16 +7,28 @@ export const ERRORS = {
     400,
     "That file is not a photo. Choose a JPEG, PNG, WebP or HEIC image.",
   ],
+  address_unsupported: [
+    400,
+    "The mail server cannot send to an address with such letters. Use another address.",
+  ],
   not_a_member: [400, "Exclusions can only name members of the exchange."],
   signed_out: [401, "Sign in to continue."],
   wrong_code: [
     401,
     "That code is wrong or has expired. Check it, or ask for a new one.",
   ],
+  link_invalid: [
+    401,
+    "That sign-in link has been used or has expired. Ask for a new one.",
+  ],
   provider_refused: [401, "That sign-in could not be confirmed. Try again."],
   email_unverified: [
     401,
     "That account has no confirmed e-mail address. Sign in with an e-mail code instead.",
+  ],
+  sign_up_closed: [
+    403,
+    "New accounts need an invite here. Open the link that you were sent, or ask for one.",
   ],
   givers_only: [403, "This is hidden from you to keep the surprise."],
   owner_only: [403, "Only the list's owner can do that."],
@@ -33,6 +45,10 @@ export const ERRORS = {
   item_removed: [409, "This gift was removed from the list."],
   order_outdated: [409, "The list has changed. Try the move again."],
   limit_reached: [409, "The limit has been reached."],
+  photo_quota: [
+    409,
+    "Your photos have used up their space. Remove some to add another.",
+  ],
   group_full: [
     409,
     "This group is full. Ask whoever invited you to make room.",
@@ -55,6 +71,10 @@ export const ERRORS = {
   already_nudged: [429, "You can nudge once a day. Try again tomorrow."],
   server_fault: [500, "Something went wrong on the server. Try again."],
   unavailable: [503, "The server is not available right now. Try again soon."],
+  storage_low: [
+    503,
+    "The server is short of disk space, so it takes no photos for now. Tell whoever runs it.",
+  ],
   mail_failed: [503, "The e-mail could not be sent. Try again in a moment."],
   provider_unreachable: [
     503,

@@ -29,6 +29,7 @@ export const LIMITS = {
   bodyBytes: MEGABYTE / 8,
   exclusionBytes: 16 * MEGABYTE,
   imageBytes: 20 * MEGABYTE,
+  photoBytesPerAccount: 100 * MEGABYTE,
   imagePixels: 52_000_000,
   /** The longer side of a stored image. */
   imageSide: 1280,

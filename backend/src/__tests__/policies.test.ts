@@ -65,14 +65,14 @@ test("every table has row security, every view applies it, and no function is pu
   expect(
     await server.sql(`
       select relname from pg_class
-      where relnamespace = 'public'::regnamespace and case relkind
+      where relnamespace::regnamespace::text in ('public', 'rules') and case relkind
         when 'r' then not relrowsecurity
         when 'v' then has_table_privilege('wishlist_caller', oid, 'select')
           and reloptions is distinct from '{security_invoker=true}'
       end
       union all
       select proname from pg_proc
-      where pronamespace = 'public'::regnamespace
+      where pronamespace::regnamespace::text in ('public', 'rules')
         and (has_function_privilege('public', oid, 'execute') or (prosecdef and proconfig is null))
       union all
       select rolname from pg_roles where rolname like 'wishlist%' and (rolbypassrls or rolsuper or rolinherit)`)

@@ -17,9 +17,7 @@ export async function changeClaim(
   id: string,
   { qty, status }: ClaimChange
 ): Promise<JsonText<Claim>> {
-  return new JsonText(
-    await caller.call<string>("change_claim", id, qty, status)
-  )
+  return new JsonText(await caller.call("change_claim", id, qty, status))
 }
 
 export function releaseClaim(caller: Caller, id: string): Promise<void> {
@@ -29,5 +27,5 @@ export function releaseClaim(caller: Caller, id: string): Promise<void> {
 export async function listOwnClaims(
   caller: Caller
 ): Promise<JsonText<OwnClaim[]>> {
-  return new JsonText(await caller.call<string>("my_claims_json"))
+  return new JsonText(await caller.call("my_claims_json"))
 }

@@ -91,7 +91,7 @@ export function withdrawInvite(caller: Caller, typed: string): Promise<void> {
 }
 
 async function countedByAccount(caller: Caller): Promise<Counted> {
-  return { invitesPerAccount: await caller.call<string>("me") }
+  return { invitesPerAccount: await caller.call("me") }
 }
 
 /** Only wrong codes stay counted. */

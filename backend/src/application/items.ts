@@ -22,7 +22,7 @@ export async function readItem(tables: Tables, id: string): Promise<ItemReply> {
 }
 
 export async function openItem(caller: Caller, id: string): Promise<ItemReply> {
-  return new JsonText(await caller.call<string | null>("item_json", id))
+  return new JsonText(await caller.call("item_json", id))
 }
 
 /** The database makes it a suggestion when the caller is a giver. */

@@ -21,6 +21,13 @@ async function readList(
   return new JsonText(rows[0]?.json)
 }
 
+export async function openList(
+  caller: Caller,
+  id: string
+): Promise<JsonText<ListDetail>> {
+  return new JsonText(await caller.call("list_json", id))
+}
+
 type SummaryRow = Omit<
   Extract<ListSummary, { role: "participant" }>,
   "role"

@@ -1,4 +1,5 @@
 import { idSchema, type LiveEvent } from "@wishlist/contract"
+import type { EventFields } from "./json-results"
 import type { Caller, Database } from "./ports"
 
 /** What the database tells every server process: ids only, and not yet authorised. */
@@ -10,8 +11,6 @@ export type Announcement = {
   isHidden: boolean
   onlyFor: string | null
 }
-
-export type EventFields = { itemId?: string; item?: unknown }
 
 /** Listeners who still have the scope, and what they may be told, if anything. */
 export type Delivery<T> = { listeners: T[]; fields: EventFields | null }
@@ -31,9 +30,7 @@ export async function planDeliveries<T extends { sessionId: string }>(
   { type, scope, subject, isHidden, onlyFor }: Announcement,
   listeners: T[]
 ): Promise<Delivery<T>[]> {
-  const groups = await database.call<
-    { seats: number[]; fields: EventFields | null }[]
-  >(
+  const groups = await database.call(
     "deliveries",
     type,
     scope,

@@ -1,16 +1,18 @@
 import type { Provider, SocialCode, SocialStart } from "@wishlist/contract"
 import type { Kysely } from "kysely"
+import type { Routines } from "./routines"
 import type { DB } from "./tables"
 
 export type Tables = Kysely<DB>
 
-/** Calls one of the migrations' functions in a single round trip. */
-export type Call = <T = void>(name: string, ...args: unknown[]) => Promise<T>
+/** Calls a function of backend/sql/ in a single round trip. */
+export type Call = <Name extends keyof Routines>(
+  name: Name,
+  ...args: Parameters<Routines[Name]>
+) => Promise<ReturnType<Routines[Name]>>
 
 /** The holder of a token. Both ways in check it and apply the policies. */
 export type Caller = {
-  /** Tells this session from others. It is no token. */
-  key: string
   call: Call
   transaction<T>(work: (tables: Tables, me: string) => Promise<T>): Promise<T>
 }

@@ -65,7 +65,7 @@ export async function redeemCode(
     guessesPerAddress: email,
   })
   const token = newToken()
-  const isRight = await services.database.call<boolean>(
+  const isRight = await services.database.call(
     "redeem_sign_in_code",
     email,
     hashCode(email, code),

@@ -38,7 +38,7 @@ export async function countTry(
   for (const [name, who] of Object.entries(counted)) {
     const { tries, seconds } = THROTTLES[name as keyof Counted]
     const key = hashSecret(`${name} ${who}`)
-    const hits = await database.call<number>("count_try", key, 1, seconds)
+    const hits = await database.call("count_try", key, 1, seconds)
     taken.push({ key, seconds })
     if (hits > Math.ceil(tries * rateLimitScale)) {
       await giveBack()

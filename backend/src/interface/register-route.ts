@@ -49,7 +49,7 @@ export function registerRoute(
     if (route.isOpen) return
     await callerOf(request).transaction(async (tables) => {
       const params = paramsOf(request)
-      await route.guard?.(tables, params)
+      await route.earlyRefusal?.(tables, params)
     })
   }
 

@@ -37,10 +37,13 @@ export type Route<
   /** Where the body or the reply is not JSON. */
   consumes?: "image" | "form"
   produces?: "image/webp"
-  /** For a body above the usual limit, which is read only once `guard` has passed. */
+  /** For a body above the usual limit, which is read only once `earlyRefusal` has passed. */
   bodyLimit?: number
-  /** Its refusal comes before any complaint about the input. */
-  guard?(tables: Tables, params: Params): Promise<unknown>
+  /**
+   * Puts a 404 or 403 ahead of a complaint about the input. It protects nothing,
+   * since valid input goes straight to `handle`.
+   */
+  earlyRefusal?(tables: Tables, params: Params): Promise<unknown>
   handle(
     context: Context<Params, Query, Body>
   ): Promise<NoInfer<Reply | JsonText<Reply>>>

@@ -28,7 +28,6 @@ export const RELATIONS = {
     "claim_replies",
     "claims",
     "comments",
-    "list_revisions",
     "message_replies",
   ],
   forbidden: [

@@ -5,7 +5,7 @@ import { createGunzip, createGzip } from "node:zlib"
 import type pg from "pg"
 import { SetupError } from "../../domain/setup-error"
 import { asOwner, inTransaction } from "./engine"
-import { latestSchema, migrateTo } from "./migrate"
+import { latestSchema, migrateTo, upgrade } from "./migrate"
 
 // A backup is gzipped lines: a header, then a table's name, a tab and a JSON
 // array of its rows. Unlike a SQL dump, it restores on either engine.
@@ -109,7 +109,7 @@ async function loadLines(
       `select setval(pg_get_serial_sequence('${name}', 'position'), max(position)) from ${name}`
     )
   }
-  await migrateTo(client, latestSchema())
+  await upgrade(client)
   await client.query("analyze")
 }
 

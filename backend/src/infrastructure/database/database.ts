@@ -69,7 +69,6 @@ export function createDatabase(pool: pg.Pool): Database {
     as(token) {
       const tokenHash = hashSecret(token)
       return {
-        key: tokenHash,
         call: (name, ...args) => call(name, args, tokenHash),
         transaction: (work) =>
           attempt(() =>

@@ -19,7 +19,7 @@ export const SESSION_ROLE = "wishlist_session"
 // Every query is a lookup by key, so one plan serves all values, and a plan made
 // while a table was still small must not scan it once it is large.
 export const CONNECTION_SETTINGS = `
-  set search_path = public;
+  set search_path = public, rules;
   set timezone = 'UTC';
   set datestyle = 'ISO';
   set default_transaction_isolation = 'read committed';
@@ -84,11 +84,11 @@ export async function inTransaction<T>(
   }
 }
 
-/** The role is missing only until the first migration has run. */
+/** The role has nothing to call until the definitions are in place. */
 export async function dropRights(client: pg.ClientBase): Promise<void> {
   await client.query(
     `select set_config('role', rolname, false) from pg_roles
-     where rolname = '${SESSION_ROLE}' and to_regprocedure('public.me()') is not null`
+     where rolname = '${SESSION_ROLE}' and to_regnamespace('rules') is not null`
   )
 }
 

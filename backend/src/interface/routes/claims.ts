@@ -22,7 +22,7 @@ export const claimRoutes: Route[] = [
     body: claimChangeSchema,
     reply: claimSchema,
     statuses: [201, 200],
-    guard: (tables, { id }) => requireItemGiver(tables, id),
+    earlyRefusal: (tables, { id }) => requireItemGiver(tables, id),
     async handle({ caller, params, body, reply }) {
       const { isNew, claim } = await claimItem(caller, params.id, body)
       reply.code(isNew ? 201 : 200)

@@ -61,7 +61,7 @@ export const exchangeRoutes: Route[] = [
     params: byId,
     body: exchangeChangeSchema,
     reply: exchangeSchema,
-    guard: (tables, { id }) => requireOrganizer(tables, id),
+    earlyRefusal: (tables, { id }) => requireOrganizer(tables, id),
     handle: ({ caller, params, body }) =>
       changeExchange(caller, params.id, body),
   }),
@@ -88,7 +88,7 @@ export const exchangeRoutes: Route[] = [
     params: byId,
     body: exclusionsSchema,
     bodyLimit: LIMITS.exclusionBytes,
-    guard: (tables, { id }) => requireOrganizer(tables, id),
+    earlyRefusal: (tables, { id }) => requireOrganizer(tables, id),
     handle: ({ caller, params, body }) =>
       setExclusions(caller, params.id, body),
   }),

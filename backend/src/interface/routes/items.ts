@@ -60,7 +60,7 @@ export const itemRoutes: Route[] = [
     params: byId,
     body: itemChangeSchema,
     reply: itemDetailSchema,
-    guard: (tables, { id }) => requireAuthor(tables, id),
+    earlyRefusal: (tables, { id }) => requireAuthor(tables, id),
     handle: ({ caller, params, body }) => changeItem(caller, params.id, body),
   }),
   route({
@@ -78,7 +78,7 @@ export const itemRoutes: Route[] = [
     consumes: "image",
     bodyLimit: LIMITS.imageBytes,
     reply: itemDetailSchema,
-    guard: (tables, { id }) => requireAuthor(tables, id),
+    earlyRefusal: (tables, { id }) => requireAuthor(tables, id),
     handle: async ({ services, caller, params, body }) =>
       setImage(
         caller,

@@ -12,11 +12,11 @@ import {
   changeList,
   addWishList,
   discardList,
+  openList,
   reorderList,
   summarizeLists,
 } from "../../application/lists"
 import { listMembers, removeMember } from "../../application/members"
-import { openList } from "../../application/open-list"
 import { byId, byMember, route, type Route } from "../route"
 
 export const listRoutes: Route[] = [
@@ -51,7 +51,7 @@ export const listRoutes: Route[] = [
     params: byId,
     body: listChangeSchema,
     reply: listDetailSchema,
-    guard: (tables, { id }) => requireListOwner(tables, id),
+    earlyRefusal: (tables, { id }) => requireListOwner(tables, id),
     handle: ({ caller, params, body }) => changeList(caller, params.id, body),
   }),
   route({
@@ -67,7 +67,7 @@ export const listRoutes: Route[] = [
     summary: "Put a list's wishes in a new order",
     params: byId,
     body: orderSchema,
-    guard: (tables, { id }) => requireListOwner(tables, id),
+    earlyRefusal: (tables, { id }) => requireListOwner(tables, id),
     handle: ({ caller, params, body }) =>
       reorderList(caller, params.id, body.itemIds),
   }),

@@ -25,7 +25,7 @@ function threadRoutes(
       params: byId,
       query: messagePageSchema,
       reply: z.array(messageSchema),
-      guard: (tables, { id }) => requireThread(tables, { kind, id }),
+      earlyRefusal: (tables, { id }) => requireThread(tables, { kind, id }),
       handle: ({ caller, params, query }) =>
         readMessages(caller, { kind, id: params.id }, query.before),
     }),
@@ -37,7 +37,7 @@ function threadRoutes(
       body: newMessageSchema,
       reply: messageSchema,
       statuses: [201],
-      guard: (tables, { id }) => requireThread(tables, { kind, id }),
+      earlyRefusal: (tables, { id }) => requireThread(tables, { kind, id }),
       handle: ({ caller, params, body }) =>
         postMessage(caller, { kind, id: params.id }, body.body),
     }),

@@ -1,10 +1,10 @@
 import { CLOSE_CODES, type Topic } from "@wishlist/contract"
 import type { Logger } from "pino"
+import type { EventFields } from "../../application/json-results"
 import {
   planDeliveries,
   type Announcement,
   type Delivery,
-  type EventFields,
 } from "../../application/live"
 import type { Database } from "../../application/ports"
 import type { Listener } from "./listener"

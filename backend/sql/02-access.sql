@@ -15,7 +15,7 @@ create view list_access as
 
 create function my_access()
 returns table (list_id uuid, role list_role, exchange_id uuid)
-language plpgsql stable security definer set search_path = public, pg_temp rows 10 as $$
+language plpgsql stable security definer set search_path from current rows 10 as $$
 begin
   return query select a.list_id, a.role, a.exchange_id from list_access a where a.profile_id = me();
 end $$;
@@ -26,13 +26,13 @@ begin atomic
 end;
 
 create function my_exchanges() returns setof uuid
-language plpgsql stable security definer set search_path = public, pg_temp rows 10 as $$
+language plpgsql stable security definer set search_path from current rows 10 as $$
 begin
   return query select exchange_id from exchange_members where profile_id = me();
 end $$;
 
 create function is_my_alias(author uuid) returns boolean
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer set search_path from current as $$
 begin
   return exists (select from aliases where id = author and profile_id = me());
 end $$;
@@ -40,28 +40,17 @@ end $$;
 create function is_mine(author uuid, is_secret boolean) returns boolean stable
 return case when is_secret then is_my_alias(author) else author = me() end;
 
-do $$
-declare
-  table_name text;
-begin
-  for table_name in
-    select tablename from pg_tables where schemaname = 'public' and tableowner = current_user
-  loop
-    execute format('alter table %I enable row level security', table_name);
-  end loop;
-end $$;
+alter table lists alter owner_id set default me();
+alter table items alter created_by set default me();
+alter table comments alter author_id set default me();
+alter table chat_messages alter author_id set default me();
+alter table exchanges alter organizer_id set default me();
+alter table invites alter created_by set default me();
 
 grant execute on function my_access, my_giving_lists, my_exchanges, is_my_alias, is_mine
   to wishlist_caller;
 
 -- Accounts
-
-grant select, update (display_name, needs_name, notify_gifts, notify_conversations, notify_exchanges)
-  on profiles to wishlist_caller;
-create policy own on profiles using (id = me());
-
-grant select, delete on sessions to wishlist_caller;
-create policy own on sessions using (profile_id = me());
 
 grant select, update (is_read) on notifications to wishlist_caller;
 create policy own on notifications using (profile_id = me());
@@ -117,10 +106,9 @@ create policy author on item_images
 
 -- Hidden from the owner. Claims are written by functions only.
 
-grant select on claims, claim_history, list_revisions, aliases to wishlist_caller;
+grant select on claims, claim_history, aliases to wishlist_caller;
 create policy givers on claims using (list_id in (select * from my_giving_lists()));
 create policy givers on claim_history using (list_id in (select * from my_giving_lists()));
-create policy givers on list_revisions using (list_id in (select * from my_giving_lists()));
 create policy own on aliases using (profile_id = me());
 
 grant select, insert (item_id, list_id, body) on comments to wishlist_caller;

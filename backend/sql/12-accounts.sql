@@ -1,5 +1,5 @@
 create function delete_account() returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   joined exchanges;
   list uuid;

@@ -19,8 +19,7 @@ begin
   end loop;
 end $$;
 
-alter default privileges revoke execute on functions from public;
-grant usage on schema public to wishlist_session, wishlist_caller;
+grant usage on schema public, rules to wishlist_session, wishlist_caller;
 
 -- The caller's profile id, or null, which no policy matches.
 create function me() returns uuid stable

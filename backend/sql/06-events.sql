@@ -6,11 +6,6 @@ create function announce(
   is_hidden boolean default false, only_for uuid default null
 ) returns void language plpgsql as $$
 begin
-  if type in ('item.changed', 'claim.changed', 'list.changed', 'member.joined', 'access.changed') then
-    update list_revisions set revision = default
-    -- Once per transaction.
-    where list_id = scope and xmin <> pg_current_xact_id()::xid;
-  end if;
   perform pg_notify('wishlist', json_build_object(
     'type', type, 'scope', scope, 'subject', subject, 'isHidden', is_hidden, 'onlyFor', only_for
   )::text);
@@ -18,7 +13,7 @@ end $$;
 
 -- A trigger's arguments: the event's type, then the columns of its scope and subject.
 create function announce_row() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   changed jsonb := to_jsonb(coalesce(new, old));
 begin

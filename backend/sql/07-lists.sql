@@ -2,17 +2,16 @@
 -- request itself never learns whether there was anything to affect.
 
 create function seat_owner() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   insert into list_members (list_id, profile_id, display_name, role)
   select new.id, id, display_name, 'owner' from profiles where id = new.owner_id;
-  insert into list_revisions (list_id) values (new.id);
   return null;
 end $$;
 create trigger seat_owner after insert on lists for each row execute function seat_owner();
 
 create function tell_of_list_deletion() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform lock_list(old.id);
   perform notify_people(
@@ -24,7 +23,7 @@ create trigger tell_claimants before delete on lists
   for each row execute function tell_of_list_deletion();
 
 create function after_leaving_list() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   if exists (select from lists where id = old.list_id) then
     perform drop_stranded_claims(old.list_id, old.profile_id);
@@ -54,7 +53,7 @@ begin
 end $$;
 
 create function prepare_item() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform lock_list(new.list_id);
   if tg_op = 'INSERT' then
@@ -70,7 +69,7 @@ create trigger prepare before insert or update on items
   for each row execute function prepare_item();
 
 create function after_item_write() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   if new.sort <> old.sort then
     -- Equal announcements in a transaction are sent once, so a reorder is one event.
@@ -93,7 +92,7 @@ create trigger tell_givers after insert or update on items
 
 -- A function, because the policies refuse an update that hides its own row.
 create function remove_item(item uuid) returns void
-language sql security definer set search_path = public, pg_temp as $$
+language sql security definer set search_path from current as $$
   with removed as (
     update items set deleted_at = now(), image_id = null
     where id = item and deleted_at is null and is_mine(created_by, is_secret)

@@ -26,7 +26,7 @@ begin
 end $$;
 
 create function preview_invite(the_code text) returns json
-language sql stable security definer set search_path = public, pg_temp as $$
+language sql stable security definer set search_path from current as $$
   select json_build_object(
     'targetType', i.target_type, 'title', coalesce(l.title, e.name), 'ownerName', p.display_name
   )
@@ -37,7 +37,7 @@ language sql stable security definer set search_path = public, pg_temp as $$
 $$;
 
 create function joined_target(the_code text) returns json
-language sql stable security definer set search_path = public, pg_temp as $$
+language sql stable security definer set search_path from current as $$
   select json_build_object('targetType', target_type, 'targetId', target_id)
   from usable_invite(the_code) where has_joined(target_id);
 $$;
@@ -71,7 +71,7 @@ begin
 end $$;
 
 create function accept_invite(the_code text, max_on_list int, max_in_exchange int) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   invite invites := usable_invite(the_code);
 begin

@@ -14,7 +14,7 @@ end $$;
 -- people with a row of their own in the event, each form their own group.
 create function audiences(scope uuid, subject uuid, is_hidden boolean, only_for uuid, listeners uuid[])
 returns table (viewer uuid, is_told boolean, seats int[])
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer set search_path from current as $$
 declare
   item uuid := coalesce((select item_id from comments where id = subject), subject);
   authors uuid[] := array(

@@ -1,8 +1,15 @@
+grant select, update (display_name, needs_name, notify_gifts, notify_conversations, notify_exchanges)
+  on profiles to wishlist_caller;
+create policy own on profiles using (id = me());
+
+grant select, delete on sessions to wishlist_caller;
+create policy own on sessions using (profile_id = me());
+
 create function session_lifetime() returns interval immutable return interval '550 days';
 
 -- Using a session renews it, at most once a day so that reads stay reads.
 create function session_profile(the_hash text) returns uuid
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   profile uuid;
   expiry timestamptz;
@@ -40,14 +47,14 @@ create function hash_of(secret text) returns text stable
 return encode(sha256(convert_to(secret, 'utf8')), 'hex');
 
 create function store_sign_in_code(address text, the_hash text) returns void
-language sql security definer set search_path = public, pg_temp as $$
+language sql security definer set search_path from current as $$
   insert into sign_in_codes (email_hash, code_hash) values (hash_of(address), the_hash);
 $$;
 
 -- A guess counts against every live code of the address. A wrong one returns
 -- false, since an error would roll the count back.
 create function redeem_sign_in_code(address text, guess_hash text, token_hash text)
-returns boolean language plpgsql security definer set search_path = public, pg_temp as $$
+returns boolean language plpgsql security definer set search_path from current as $$
 declare
   matched uuid;
 begin
@@ -66,14 +73,14 @@ begin
 end $$;
 
 create function store_nonce(the_hash text) returns void
-language sql security definer set search_path = public, pg_temp as $$
+language sql security definer set search_path from current as $$
   insert into sign_in_nonces (nonce_hash) values (the_hash);
 $$;
 
 -- verified_email is null unless the provider vouches for the address.
 create function redeem_identity(
   the_nonce text, the_issuer text, the_subject text, verified_email text, token_hash text
-) returns void language plpgsql security definer set search_path = public, pg_temp as $$
+) returns void language plpgsql security definer set search_path from current as $$
 declare
   profile uuid;
 begin
@@ -94,7 +101,7 @@ end $$;
 
 -- Counts tries in a fixed window, for all server processes. A negative step gives one back.
 create function count_try(the_key text, step int, seconds int) returns int
-language sql security definer set search_path = public, pg_temp as $$
+language sql security definer set search_path from current as $$
   insert into throttles as t values (the_key, greatest(step, 0), now() + make_interval(secs => seconds))
   on conflict (key_hash) do update set
     hits = case when t.expires_at > now() then t.hits + step else excluded.hits end,
@@ -103,12 +110,11 @@ language sql security definer set search_path = public, pg_temp as $$
 $$;
 
 create function sweep_expired() returns void
-language sql security definer set search_path = public, pg_temp as $$
+language sql security definer set search_path from current as $$
   delete from sessions where expires_at < now();
   delete from sign_in_codes where expires_at < now();
   delete from sign_in_nonces where expires_at < now();
   delete from throttles where expires_at < now();
-  delete from invites where expires_at < now();
 $$;
 
 grant execute on function session_profile, act_as, store_sign_in_code, redeem_sign_in_code,

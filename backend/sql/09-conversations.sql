@@ -1,5 +1,5 @@
 create function sign_message() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   select * into new.author_id, new.is_secret from my_signature(new.list_id, true);
   return new;
@@ -11,7 +11,7 @@ create function givers_of(list uuid) returns uuid[] stable
 return array(select profile_id from list_access where list_id = list and role = 'participant');
 
 create function tell_of_comment() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform announce('comment.added', new.list_id, new.id, true);
   perform notify_people(
@@ -26,7 +26,7 @@ end $$;
 create trigger tell_givers after insert on comments for each row execute function tell_of_comment();
 
 create function tell_of_chat_message() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform announce('chat.message', new.list_id, new.id, true);
   perform notify_people(givers_of(id), 'chat_message', id, title, id) from lists where id = new.list_id;

@@ -1,5 +1,5 @@
 create function seat_organizer() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   insert into exchange_members (exchange_id, profile_id, display_name)
   select new.id, id, display_name from profiles where id = new.organizer_id;
@@ -17,7 +17,7 @@ $$;
 
 -- Every change to an exchange starts here, so that two never overlap.
 create function lock_exchange(exchange uuid, as_organizer boolean, variadic allowed exchange_state[])
-returns exchanges language plpgsql security definer set search_path = public, pg_temp as $$
+returns exchanges language plpgsql security definer set search_path from current as $$
 declare
   locked exchanges;
 begin
@@ -40,7 +40,7 @@ language sql as $$
 $$;
 
 create function drop_exclusions() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   delete from exclusions
   where exchange_id in (select exchange_id from seats) and (
@@ -53,7 +53,7 @@ create trigger drop_exclusions after delete on exchange_members
   referencing old table as seats for each statement execute function drop_exclusions();
 
 create function remove_exchange_member(exchange uuid, member uuid) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   locked exchanges := lock_exchange(exchange, member <> me(), 'open');
 begin
@@ -68,7 +68,7 @@ begin
 end $$;
 
 create function set_exclusions(exchange uuid, givers uuid[], receivers uuid[]) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform lock_exchange(exchange, true, 'open');
   if exists (
@@ -84,7 +84,7 @@ end $$;
 
 -- Only a member and their giver know of a link, so only they hear of it.
 create function announce_link() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   link linked_lists := coalesce(new, old);
 begin
@@ -99,7 +99,7 @@ create trigger announce after insert or delete on linked_lists
 
 -- An exchange's state decides who has its linked lists, and its budget shows on them.
 create function announce_access() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform announce('access.changed', list_id, is_hidden => true)
   from (select list_id from linked_lists where exchange_id = new.id order by list_id) linked;
@@ -109,7 +109,7 @@ create trigger announce_access after update on exchanges
   for each row execute function announce_access();
 
 create function link_list(exchange uuid, list uuid) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   previous uuid;
 begin
@@ -128,7 +128,7 @@ end $$;
 
 -- The organizer writes every assignment here and can read back only their own.
 create function save_draw(exchange uuid, givers uuid[], receivers uuid[]) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform tell_members(lock_exchange(exchange, true, 'open'), 'exchange_drawn');
   insert into assignments (exchange_id, giver_id, receiver_id)
@@ -154,7 +154,7 @@ begin
 end $$;
 
 create function reset_draw(exchange uuid) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform tell_members(lock_exchange(exchange, true, 'drawn'), 'exchange_reset');
   perform leave_drawn_state(exchange, 'open');
@@ -163,13 +163,13 @@ begin
 end $$;
 
 create function close_exchange(exchange uuid) returns void
-language sql security definer set search_path = public, pg_temp as $$
+language sql security definer set search_path from current as $$
   select lock_exchange(exchange, true, 'drawn');
   select leave_drawn_state(exchange, 'closed');
 $$;
 
 create function nudge_receiver(exchange uuid) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   locked exchanges := lock_exchange(exchange, false, 'drawn');
   mine assignments;

@@ -44,7 +44,7 @@ end $$;
 
 -- Null arguments keep an existing claim's values, so a retry changes nothing.
 create function claim_item(item uuid, new_qty int, new_status claim_status) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   wish record;
   my_role list_role;
@@ -93,14 +93,14 @@ begin
 end $$;
 
 create function change_claim(claim_id uuid, new_qty int, new_status claim_status) returns text
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 begin
   perform apply_claim_change(lock_my_claim(claim_id), new_qty, new_status);
   return (select json from claim_replies where id = claim_id);
 end $$;
 
 create function release_claim(claim_id uuid) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path from current as $$
 declare
   claim claims := lock_my_claim(claim_id);
 begin
@@ -140,7 +140,7 @@ return me() || array(select id from aliases where profile_id = me());
 
 -- A definer, for the claims that a closed exchange left on lists now out of reach.
 create function my_claims_json() returns text
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer set search_path from current as $$
 begin
   return (
     select coalesce(jsonb_agg(c.json::jsonb || jsonb_build_object(

@@ -157,18 +157,6 @@ begin
   );
 end $$;
 
--- The revision, a space, and the list, which is left out if the caller has that
--- revision already. An owner has no revision, since it would count hidden writes.
-create function list_json_since(list uuid, known uuid) returns text language plpgsql stable as $$
-declare
-  latest uuid := (select revision from list_revisions where list_id = list);
-begin
-  if latest = known then
-    return latest || ' ';
-  end if;
-  return concat(latest, ' ') || list_json(list);
-end $$;
-
 grant select on claim_replies, message_replies, notification_replies to wishlist_caller;
 grant execute on function person_json, byline_json, on_roster, giver_items, history_json, item_json,
-  list_json, list_json_since to wishlist_session, wishlist_caller;
+  list_json to wishlist_session, wishlist_caller;
