@@ -1,5 +1,3 @@
-import { z } from "zod"
-
 /** Every way the API refuses, with a message that is fit to show to a person. */
 export const ERRORS = {
   invalid_input: [400, "Some of that is not valid. Check it and try again."],
@@ -83,19 +81,3 @@ export const ERRORS = {
 } as const satisfies Record<string, readonly [status: number, message: string]>
 
 export type ErrorCode = keyof typeof ERRORS
-
-export const errorSchema = z.object({
-  code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).optional(),
-})
-export type ErrorReply = z.infer<typeof errorSchema>
-
-/** The first message for each field, as a form shows them. */
-export function messagesByField(error: z.ZodError): Record<string, string> {
-  const fields: Record<string, string> = {}
-  for (const { path, message } of error.issues) {
-    fields[typeof path[0] === "string" ? path[0] : "body"] ??= message
-  }
-  return fields
-}

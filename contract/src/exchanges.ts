@@ -1,9 +1,9 @@
 import { z } from "zod"
 import {
+  budgetSchema,
   calendarDateSchema,
   currencySchema,
   idSchema,
-  moneySchema,
   timestampSchema,
 } from "./fields"
 import { LIMITS } from "./limits"
@@ -12,10 +12,7 @@ import { lineSchema } from "./text"
 
 export const newExchangeSchema = z.object({
   name: lineSchema(LIMITS.exchangeName, "Enter a name"),
-  budget: moneySchema.refine(
-    (amount) => Number(amount) > 0,
-    "The budget must be more than 0"
-  ),
+  budget: budgetSchema,
   currency: currencySchema,
   exchangeDate: calendarDateSchema.nullish(),
 })

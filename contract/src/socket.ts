@@ -7,15 +7,6 @@ import type { InboxEntry } from "./notifications"
 export type TopicKind = "list" | "item" | "exchange" | "inbox"
 export type Topic = `${TopicKind}:${string}`
 
-export const CLOSE_CODES = {
-  /** The token is wrong or its session has ended. Do not reconnect. */
-  signedOut: 4401,
-  badFrame: 4400,
-  overLimit: 4429,
-  /** Events may have been missed. Reconnect and refetch. */
-  restart: 1012,
-} as const
-
 export const clientFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("auth"), token: z.string() }),
   z.object({

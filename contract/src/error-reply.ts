@@ -1,0 +1,18 @@
+import { z } from "zod"
+import { ERRORS, type ErrorCode } from "./errors"
+
+export const errorSchema = z.object({
+  code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+})
+export type ErrorReply = z.infer<typeof errorSchema>
+
+/** The first message for each field, as a form shows them. */
+export function messagesByField(error: z.ZodError): Record<string, string> {
+  const fields: Record<string, string> = {}
+  for (const { path, message } of error.issues) {
+    fields[typeof path[0] === "string" ? path[0] : "body"] ??= message
+  }
+  return fields
+}
