@@ -1,0 +1,106 @@
+import { execFileSync } from "node:child_process"
+import fs from "node:fs"
+import path from "node:path"
+import { brotliDecompressSync, gunzipSync } from "node:zlib"
+import { afterAll, beforeAll, describe, expect, inject, test } from "vitest"
+import { findPostgres } from "../../../../scripts/programs.mjs"
+import { readSettings } from "../../settings"
+import { clientFor } from "../support/client"
+import { createDatabase } from "../support/cluster"
+import { cleanUp, runCommand, scratchFolder } from "../support/process"
+import { startTestServer, useServer } from "../support/server"
+import { readAll, stored } from "./reading"
+import { DESCRIBE_SCHEMA } from "./schema"
+
+// What release 0.1.0 stored has to open in every later one.
+
+const clusterUrl = inject("clusterUrl")
+const { tokens, barredCode, replies } = JSON.parse(
+  gunzipSync(fs.readFileSync(stored("replies.json.gz")))
+)
+const fresh = useServer()
+afterAll(cleanUp)
+
+const emptyTarget = async () =>
+  clusterUrl
+    ? { DATABASE_URL: await createDatabase(clusterUrl) }
+    : { DATA_DIR: scratchFolder() }
+
+function unpackFolder({ DATA_DIR }) {
+  execFileSync("tar", ["-xf", "-"], {
+    cwd: DATA_DIR,
+    input: brotliDecompressSync(fs.readFileSync(stored("folder.tar.br"))),
+  })
+}
+
+function loadDump({ DATABASE_URL }) {
+  // A dump holds no roles. The fresh server has made them for the whole cluster.
+  execFileSync(
+    path.join(findPostgres(), "psql"),
+    ["--no-psqlrc", "--set=ON_ERROR_STOP=1", DATABASE_URL],
+    { input: gunzipSync(fs.readFileSync(stored("postgres.sql.gz"))) }
+  )
+}
+
+async function restore(env) {
+  const args = ["restore", stored("family.backup")]
+  expect(await runCommand(args, env)).toMatchObject({ exitCode: 0, stderr: "" })
+}
+
+describe.each([
+  clusterUrl ? ["database", loadDump] : ["data folder", unpackFolder],
+  ["backup", restore],
+])("a %s of release 0.1.0", (_name, fill) => {
+  let server
+  beforeAll(async () => {
+    const env = await emptyTarget()
+    await fill(env)
+    server = await startTestServer({ storage: readSettings(env).storage })
+  })
+  afterAll(() => server?.close())
+  const as = (name) => clientFor(server.url, tokens[name])
+
+  test.each(Object.keys(tokens))(
+    "shows %s what it showed then",
+    async (name) => {
+      const then = replies[name]
+      const now = await readAll(server, tokens[name], Object.keys(then))
+      // Replies may gain fields.
+      expect(now).toMatchObject(then)
+    }
+  )
+
+  test("has the schema of a new one", async () => {
+    const lines = async ({ sql }) =>
+      (await sql(DESCRIBE_SCHEMA)).map(({ line }) => line)
+    expect(await lines(server)).toEqual(await lines(fresh))
+  })
+
+  test("keeps what no reply shows", async () => {
+    expect(
+      await as("Finn").outcome("POST", `/invites/${barredCode}/join`)
+    ).toBe("410 invite_invalid")
+    expect(await server.sql("select subject from identities")).toEqual([
+      { subject: "anna" },
+    ])
+  })
+
+  test("carries on", async () => {
+    const { id } = (await as("Anna").get("/lists")).find(
+      ({ role }) => role === "owner"
+    )
+    const { items } = await as("Ben").get(`/lists/${id}`)
+    const pen = items.find(({ title }) => title === "Pen")
+    const ownersView = await as("Anna").get(`/lists/${id}`)
+    await as("Ben").post(`/items/${pen.id}/claims`)
+    await as("Ben").post(`/lists/${id}/messages`, { body: "Newest" })
+    const chat = await as("Clara").get(`/lists/${id}/messages`)
+    expect(chat.at(-1).body).toBe("Newest")
+    expect(await as("Clara").outcome("POST", `/items/${pen.id}/claims`)).toBe(
+      "409 already_reserved"
+    )
+    expect(await as("Anna").get(`/lists/${id}`)).toEqual(ownersView)
+    for (const name of ["Anna", "Ben", "Clara", "Dora"])
+      expect(await as(name).outcome("DELETE", "/me")).toBe("204")
+  })
+})
