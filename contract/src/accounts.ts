@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { emailSchema } from "./email"
 import { idSchema } from "./fields"
-import { readInviteCode } from "./invites"
+import { readInviteCode } from "./invite-codes"
 import { LIMITS } from "./limits"
 import { FORMER_MEMBER, SECRET_GIVER } from "./people"
 import { lineSchema } from "./text"
