@@ -2518,11 +2518,13 @@ export interface components {
       isMine: boolean
     }
     CodeAnswerInput: {
-      email: string & (unknown & unknown)
+      email: string
+      invite?: string
       code: string
     }
     CodeRequestInput: {
-      email: string & (unknown & unknown)
+      email: string
+      invite?: string
     }
     ErrorInput: {
       /** @enum {string} */
@@ -2931,6 +2933,11 @@ export interface components {
       token: string
       profile: components["schemas"]["ProfileInput"]
     }
+    SignInLinkInput: {
+      email: string
+      invite?: string
+      secret: string
+    }
     SocialCodeInput: {
       code: string
       codeVerifier: string
@@ -2938,6 +2945,7 @@ export interface components {
     SocialProofInput: {
       idToken: string
       nonce: string
+      invite?: string
     }
     SocialStartInput: {
       authorizationEndpoint: string
@@ -2971,11 +2979,13 @@ export interface components {
       isMine: boolean
     }
     CodeAnswer: {
-      email: string & (unknown & unknown)
+      email: string
+      invite?: string
       code: string
     }
     CodeRequest: {
-      email: string & (unknown & unknown)
+      email: string
+      invite?: string
     }
     Error: {
       /** @enum {string} */
@@ -3384,6 +3394,11 @@ export interface components {
       token: string
       profile: components["schemas"]["Profile"]
     }
+    SignInLink: {
+      email: string
+      invite?: string
+      secret: string
+    }
     SocialCode: {
       code: string
       codeVerifier: string
@@ -3391,6 +3406,7 @@ export interface components {
     SocialProof: {
       idToken: string
       nonce: string
+      invite?: string
     }
     SocialStart: {
       authorizationEndpoint: string
