@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises"
 import { fileURLToPath } from "node:url"
 import { test as base, expect } from "@playwright/test"
 import { startOpenServer } from "../../backend/src/__tests__/support/open-server"
@@ -64,7 +65,7 @@ export const test = base.extend({
         page.on(
           "console",
           (line) =>
-            /Content Security Policy/.test(line.text()) &&
+            /Content Security Policy|^\[fault\]/.test(line.text()) &&
             faults.push(line.text())
         )
         await prepare?.(page)
@@ -111,4 +112,34 @@ export async function pickFile(page, buttonName, name, mimeType, buffer) {
   const chooser = page.waitForEvent("filechooser")
   await button(page, buttonName).click()
   await (await chooser).setFiles({ name, mimeType, buffer })
+}
+
+/** Makes the page as slow as an old phone. Chromium only. */
+export async function slowCpu(page, rate = 6) {
+  const session = await page.context().newCDPSession(page)
+  await session.send("Emulation.setCPUThrottlingRate", { rate })
+}
+
+/** Taps one spot twice, as a finger does: whatever is there by then, and however busy the page is. */
+export async function doubleTap(target, gapMs = 180) {
+  await target.click({ trial: true })
+  const { x, y, width, height } = await target.boundingBox()
+  const tap = () => target.page().touchscreen.tap(x + width / 2, y + height / 2)
+  await Promise.all([tap(), setTimeout(gapMs).then(tap)])
+}
+
+/** The next such request reaches the server, and its reply never comes back. `path` is a glob. */
+export async function loseNextReply(page, method, path) {
+  let isLost = false
+  await page.route(`**${path}`, async (route) => {
+    if (isLost || route.request().method() !== method) return route.fallback()
+    isLost = true
+    await route.fetch()
+    await route.abort("connectionreset")
+  })
+}
+
+/** A lost reply counts as being offline, until the app has heard from the server again. */
+export async function backOnline(page) {
+  await expect(text(page, /^Offline/)).toHaveCount(0, { timeout: 15_000 })
 }

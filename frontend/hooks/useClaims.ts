@@ -16,9 +16,6 @@ import { myClaim, unitsLeft } from "@/utils/giftState"
 import { useOverview } from "./useOverview"
 import { useWrite } from "./useWrite"
 
-// Release takes Reserve's place, so the second half of a double tap must not land on it.
-const DOUBLE_TAP_MS = 400
-
 type ClaimWriter = {
   take(change: ClaimChange): void
   change(claim: Claim, change: ClaimChange): void
@@ -31,7 +28,6 @@ export function useClaimWriter(listId: string, itemId: string): ClaimWriter {
 
   function run(request: () => Promise<Claim | null>): void {
     write(async () => {
-      const calm = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))
       try {
         storeMyClaim(listId, itemId, await request())
       } catch (error) {
@@ -50,7 +46,6 @@ export function useClaimWriter(listId: string, itemId: string): ClaimWriter {
         }
         throw error
       }
-      await calm
     })
   }
 

@@ -7,9 +7,12 @@ export const keys = {
   claims: ["claims"],
   inbox: ["inbox"],
   exchanges: ["exchanges"],
+  groups: ["groups"],
   currency: ["currency"],
   list: (id: string): QueryKey => ["list", id],
   members: (id: string): QueryKey => ["list", id, "members"],
+  listGroups: (id: string): QueryKey => ["list", id, "groups"],
+  group: (id: string): QueryKey => ["group", id],
   item: (id: string): QueryKey => ["item", id],
   thread: (kind: "list" | "item", id: string): QueryKey => [kind, id, "thread"],
   draft: (kind: "list" | "item", id: string): QueryKey => [kind, id, "draft"],
@@ -20,4 +23,4 @@ export const keys = {
 } as const
 
 /** What the tabs show across lists and exchanges. */
-export const OVERVIEWS = [keys.lists, keys.claims, keys.exchanges]
+export const OVERVIEWS = [keys.lists, keys.claims, keys.exchanges, keys.groups]

@@ -6,6 +6,7 @@ import {
   removeOldestQuery,
   type PersistedQueryClientSaveOptions,
 } from "@tanstack/react-query-persist-client"
+import { AppState } from "react-native"
 import { queryClient } from "./query-client"
 
 /** Raise it when a cached reply changes shape. The old cache is then dropped. */
@@ -51,16 +52,21 @@ export async function persistCache(profileId: string): Promise<() => void> {
 
   // The library's own subscription saves at once on every change, ahead of a tap's feedback.
   let timer: ReturnType<typeof setTimeout> | undefined
+  function save(): void {
+    clearTimeout(timer)
+    timer = undefined
+    void persistQueryClientSave(options)
+  }
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
     if (type.startsWith("observer")) return
-    timer ??= setTimeout(() => {
-      timer = undefined
-      void persistQueryClientSave(options)
-    }, SAVE_DELAY_MS)
+    timer ??= setTimeout(save, SAVE_DELAY_MS)
   })
+  // A page that reloads, or an app that is put away, may never run the timer.
+  const leaving = AppState.addEventListener("change", () => timer && save())
   return () => {
     isStopped = true
     clearTimeout(timer)
     unsubscribe()
+    leaving.remove()
   }
 }

@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-query"
 import type { ItemDetail } from "@wishlist/contract"
 import { showToast } from "@/api/overlays"
-import { hasCode, messageOf } from "@/api/rest/api-error"
+import { hasCode, logIfUnexpected, messageOf } from "@/api/rest/api-error"
 import { keys } from "./keys"
 
 export const queryClient = new QueryClient({
@@ -22,6 +22,7 @@ export const queryClient = new QueryClient({
   },
   queryCache: new QueryCache({
     onError(error, query) {
+      logIfUnexpected(error)
       if (hasCode(error, "not_found")) forget(query.queryKey)
     },
   }),

@@ -1,4 +1,5 @@
 import { ERRORS, type ErrorCode } from "@wishlist/contract"
+import { logFault } from "@/api/logger"
 
 /** Failures that the app finds out for itself. */
 const LOCAL = {
@@ -6,6 +7,8 @@ const LOCAL = {
   unreachable:
     "The server could not be reached. Check your connection and try again.",
   timeout: "The server took too long to answer. Try again.",
+  unconfirmed:
+    "No answer came, so this may or may not have gone through. Try again: nothing is done twice.",
 }
 
 type Code = ErrorCode | keyof typeof LOCAL
@@ -14,7 +17,9 @@ export class ApiError extends Error {
   constructor(
     readonly code: Code,
     message: string,
-    readonly fields: Record<string, string> = {}
+    readonly fields: Record<string, string> = {},
+    /** What a reused Idempotency-Key created. */
+    readonly id?: string
   ) {
     super(message)
   }
@@ -36,5 +41,10 @@ export function hasCode(error: unknown, ...codes: Code[]): boolean {
 export function messageOf(error: unknown): string {
   return error instanceof ApiError
     ? error.message
-    : "That did not work. Try again."
+    : "Something went wrong in the app. Check what was saved before you try again."
+}
+
+/** Whatever is no refusal and no lost connection is a mistake in the app. */
+export function logIfUnexpected(error: unknown): void {
+  if (!(error instanceof ApiError)) logFault(error)
 }

@@ -1,20 +1,26 @@
 import { onlineManager } from "@tanstack/react-query"
-import { errorSchema } from "@wishlist/contract"
-import { create, type AxiosError, type AxiosRequestConfig } from "axios"
+import type { ErrorReply } from "@wishlist/contract"
+import { create, isAxiosError, type AxiosRequestConfig } from "axios"
 import { endSession } from "@/api/auth/session"
 import { currentToken } from "@/api/auth/session-store"
 import { SERVER_URL } from "@/api/device/server-url"
 import { ApiError, hasCode } from "./api-error"
 import { probeServer, reportReachable } from "./connectivity"
+import type { Arguments, Method, Reply, RouteOf } from "./operations"
 
 const TIMEOUT_MS = 15_000
 const UPLOAD_TIMEOUT_MS = 120_000
+/** After this long without an answer, the server is asked whether it is there at all. */
+const PATIENCE_MS = 1500
 
-const http = create({
+export const http = create({
   baseURL: SERVER_URL,
   timeout: TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 })
+
+/** Deletions that got no answer. If a second try finds nothing, the first one worked. */
+const unconfirmedDeletions = new Set<string | undefined>()
 
 export function authorization(
   token: string | undefined
@@ -22,50 +28,102 @@ export function authorization(
   return token ? { Authorization: `Bearer ${token}` } : {}
 }
 
-function toApiError({ response, code }: AxiosError): ApiError {
-  const reply = errorSchema.safeParse(response?.data).data
-  if (reply) return new ApiError(reply.code, reply.message, reply.fields)
+function toApiError(error: unknown): ApiError {
+  if (!isAxiosError<Partial<ErrorReply> & { id?: string }>(error)) throw error
+  const { code, message, fields, id } = error.response?.data ?? {}
+  if (code && message) return new ApiError(code, message, fields, id)
   // Any other answer is a proxy's.
-  if (response?.status === 413) return ApiError.of("too_large")
-  return ApiError.of(code === "ETIMEDOUT" ? "timeout" : "unreachable")
+  if (error.response?.status === 413) return ApiError.of("too_large")
+  return ApiError.of(error.code === "ETIMEDOUT" ? "timeout" : "unreachable")
 }
 
 async function send<T>(config: AxiosRequestConfig): Promise<T> {
   const token = currentToken()
-  // Writes are never queued. Signing in is always worth a try.
-  if (token && config.method !== "GET" && !onlineManager.isOnline())
-    throw ApiError.of("offline")
+  // Signing in is always worth a try.
+  const isWrite = !!token && config.method !== "get"
+  if (isWrite && !onlineManager.isOnline()) throw ApiError.of("offline")
 
+  const doubt = setTimeout(probeServer, PATIENCE_MS)
   const outcome = await http
     .request<T>({
       ...config,
       headers: { ...config.headers, ...authorization(token) },
     })
     .catch(toApiError)
+    .finally(() => clearTimeout(doubt))
   // A late reply must not reach the next person's cache.
   if (token !== currentToken()) throw ApiError.of("signed_out")
 
   if (hasCode(outcome, "timeout")) probeServer()
   else reportReachable(!hasCode(outcome, "unreachable", "unavailable"))
   if (token && hasCode(outcome, "signed_out")) await endSession()
+
+  const isDeletion = config.method === "delete"
+  if (isWrite && hasCode(outcome, "timeout", "unreachable")) {
+    if (isDeletion) unconfirmedDeletions.add(config.url)
+    throw ApiError.of("unconfirmed")
+  }
+  const isSecondTry = isDeletion && unconfirmedDeletions.delete(config.url)
+  if (isSecondTry && hasCode(outcome, "not_found")) return undefined as T
   if (outcome instanceof ApiError) throw outcome
   return outcome.data
 }
 
+type Input = {
+  path?: Record<string, string>
+  query?: object
+  body?: unknown
+  key?: string
+}
+
+type Call<M extends Method> = <R extends RouteOf<M>>(
+  route: R,
+  ...input: Arguments<M, R>
+) => Promise<Reply<M, R>>
+
+function callWith<M extends Method>(method: M): Call<M> {
+  return (route, ...input) => {
+    const { path = {}, query, body, key } = (input[0] ?? {}) as Input
+    const isUpload = body instanceof ArrayBuffer
+    return send({
+      method,
+      url: route.replace(/\{(\w+)\}/g, (_, name: string) =>
+        encodeURIComponent(path[name]!)
+      ),
+      params: query,
+      data: body ?? (method === "post" || method === "put" ? {} : undefined),
+      timeout: isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      headers: {
+        "Idempotency-Key": key,
+        ...(isUpload && { "Content-Type": "application/octet-stream" }),
+      },
+    })
+  }
+}
+
+/** The server's routes, typed from its OpenAPI document. Offline, a write is refused, not queued. */
+export const api = {
+  get: callWith("get"),
+  post: callWith("post"),
+  put: callWith("put"),
+  patch: callWith("patch"),
+  delete: callWith("delete"),
+}
+
 export const rest = {
   get: <T>(url: string, params?: object): Promise<T> =>
-    send({ method: "GET", url, params }),
+    send({ method: "get", url, params }),
   post: <T = void>(url: string, data: object = {}): Promise<T> =>
-    send({ method: "POST", url, data }),
+    send({ method: "post", url, data }),
   put: (url: string, data: object): Promise<void> =>
-    send({ method: "PUT", url, data }),
+    send({ method: "put", url, data }),
   patch: <T>(url: string, data: object): Promise<T> =>
-    send({ method: "PATCH", url, data }),
+    send({ method: "patch", url, data }),
   delete: <T = void>(url: string): Promise<T> =>
-    send({ method: "DELETE", url }),
+    send({ method: "delete", url }),
   upload: <T>(url: string, data: ArrayBuffer): Promise<T> =>
     send({
-      method: "PUT",
+      method: "put",
       url,
       data,
       timeout: UPLOAD_TIMEOUT_MS,
