@@ -1,4 +1,5 @@
-import { ERRORS, type ErrorCode } from "@wishlist/contract"
+import type { ErrorCode } from "@wishlist/contract"
+import { ERRORS } from "@wishlist/contract/plain"
 import { logFault } from "@/api/logger"
 
 /** Failures that the app finds out for itself. */

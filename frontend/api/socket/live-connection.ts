@@ -1,9 +1,5 @@
-import {
-  CLOSE_CODES,
-  type ClientFrame,
-  type ServerFrame,
-  type Topic,
-} from "@wishlist/contract"
+import type { ClientFrame, ServerFrame, Topic } from "@wishlist/contract"
+import { CLOSE_CODES } from "@wishlist/contract/plain"
 import { backoff } from "@/api/rest/connectivity"
 
 const HEARTBEAT_MS = 25_000
