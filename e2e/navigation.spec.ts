@@ -105,3 +105,18 @@ test("a half-typed date is refused, not dropped", async ({ server, visit }) => {
   await button(page, "Save").click()
   await expect(page.getByRole("alert")).toContainText("Enter a whole date")
 })
+
+test("a title of 80 characters leaves the screen to the list", async ({
+  server,
+  visit,
+}) => {
+  const { anna, list } = await family(server)
+  const title =
+    "Grandmother Wilhelmina’s ninetieth birthday party by the lake, with all cousins!"
+  await anna.patch(`/lists/${list.id}`, { title })
+  const page = await visit(anna, `/list/${list.id}`, {
+    viewport: { width: 375, height: 667 },
+  })
+  const { height } = await heading(page, title).boundingBox()
+  expect(height).toBeLessThan(50)
+})

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from "react"
-import { Keyboard, Modal, Pressable, StyleSheet, View } from "react-native"
+import { Keyboard, Modal, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { closeSheet, useOverlays, type SheetContent } from "@/api/overlays"
 import { Block } from "@/components/Block"
@@ -7,6 +7,7 @@ import { Button } from "@/components/Button"
 import { Icon } from "@/components/Icon"
 import { Row } from "@/components/Row"
 import { Scroll } from "@/components/Scroll"
+import { Tappable } from "@/components/Tappable"
 import { Words } from "@/components/Words"
 import { COLUMN_WIDTH, GUTTER } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
@@ -61,7 +62,7 @@ function SheetBody({
 export function Sheet(): ReactElement | null {
   const sheet = useOverlays((overlays) => overlays.sheet)
   const colors = useColors()
-  const { top, bottom } = useSafeAreaInsets()
+  const { top, bottom, left, right } = useSafeAreaInsets()
   useEffect(() => {
     if (sheet) Keyboard.dismiss()
   }, [sheet])
@@ -73,16 +74,23 @@ export function Sheet(): ReactElement | null {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      // Without these, iOS turns the phone's screen upright for every modal.
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       aria-label={sheet.title}
       onRequestClose={closeSheet}
     >
       <View
         style={[
           styles.backdrop,
-          { backgroundColor: colors.scrim, paddingTop: top + 64 },
+          {
+            backgroundColor: colors.scrim,
+            paddingTop: top + 64,
+            paddingLeft: left,
+            paddingRight: right,
+          },
         ]}
       >
-        <Pressable
+        <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={closeSheet}

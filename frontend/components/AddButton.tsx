@@ -12,7 +12,7 @@ export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
   return (
     <Tappable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: colors.accent }]}
     >
       <Icon name="plus" size={28} color={colors.onAccent} />

@@ -45,7 +45,7 @@ export function Button({
       aria-label={fullLabel ?? label}
       aria-busy={isBusy}
       disabled={isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View

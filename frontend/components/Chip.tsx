@@ -23,7 +23,7 @@ export function Chip({
     <Tappable
       role={role}
       aria-checked={isChecked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View

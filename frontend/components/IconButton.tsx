@@ -11,6 +11,8 @@ type IconButtonProps = {
   label: string
   color?: keyof Colors
   isDisabled?: boolean
+  /** Every tap counts, as on a stepper. */
+  isRepeatable?: boolean
   onPress(): void
 }
 
@@ -19,6 +21,7 @@ export function IconButton({
   label,
   color = "muted",
   isDisabled,
+  isRepeatable,
   onPress,
 }: IconButtonProps): ReactElement {
   const colors = useColors()
@@ -26,7 +29,8 @@ export function IconButton({
     <Tappable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={colors[color]} />

@@ -10,6 +10,10 @@ import { IconButton } from "./IconButton"
 import { Notice } from "./Notice"
 import { Words } from "./Words"
 
+// The header never scrolls away, so past these lengths its text keeps to two lines.
+const LONG_TITLE = 32
+const LONG_SUBTITLE = 70
+
 export type ScreenProps = {
   /** Without one there is no header, and the content brings its own heading. */
   title?: string
@@ -60,14 +64,27 @@ export function Screen({
             )}
             <View style={[styles.titles, !onBack && styles.indented]}>
               <Words
-                kind={isTab ? "display" : "heading"}
+                kind={
+                  isTab
+                    ? "display"
+                    : title.length > LONG_TITLE
+                      ? "title"
+                      : "heading"
+                }
+                numberOfLines={title.length > LONG_TITLE ? 2 : undefined}
                 level={1}
                 maxFontSizeMultiplier={1.5}
               >
                 {title}
               </Words>
               {!!subtitle && (
-                <Words kind="detail" maxFontSizeMultiplier={1.5}>
+                <Words
+                  kind="detail"
+                  numberOfLines={
+                    subtitle.length > LONG_SUBTITLE ? 2 : undefined
+                  }
+                  maxFontSizeMultiplier={1.5}
+                >
                   {subtitle}
                 </Words>
               )}
