@@ -1,18 +1,19 @@
 import type { ReactElement } from "react"
-import { Platform, StyleSheet, type TextProps } from "react-native"
-import { Text } from "react-native-paper"
+import { Platform, StyleSheet, Text, type TextProps } from "react-native"
 import type { Colors } from "@/constants/colors"
+import { REGULAR, SEMIBOLD } from "@/constants/fonts"
 import { useColors } from "@/hooks/useColors"
 
-const KINDS = {
-  display: ["headlineSmall", "text"],
-  heading: ["titleLarge", "text"],
-  title: ["titleMedium", "text"],
-  body: ["bodyLarge", "text"],
-  detail: ["bodyMedium", "muted"],
-  label: ["labelLarge", "text"],
-  small: ["labelMedium", "muted"],
-} as const
+/* eslint-disable react-native/no-unused-styles -- A kind is looked up by name. */
+const KINDS = StyleSheet.create({
+  display: { ...SEMIBOLD, fontSize: 26, lineHeight: 32 },
+  heading: { ...SEMIBOLD, fontSize: 19, lineHeight: 24 },
+  title: { ...SEMIBOLD, fontSize: 16, lineHeight: 21 },
+  body: { ...REGULAR, fontSize: 16, lineHeight: 23 },
+  detail: { ...REGULAR, fontSize: 14, lineHeight: 19 },
+  label: { ...SEMIBOLD, fontSize: 15, lineHeight: 20 },
+  small: { ...SEMIBOLD, fontSize: 12.5, lineHeight: 17 },
+})
 
 type WordsProps = TextProps & {
   kind?: keyof typeof KINDS
@@ -21,33 +22,29 @@ type WordsProps = TextProps & {
   level?: 1 | 2
 }
 
+/** Not Paper's Text, which builds its styles anew for each of a long list's many texts. */
 export function Words({
   kind = "body",
-  color,
+  color = kind === "detail" || kind === "small" ? "muted" : "text",
   level,
   style,
-  children,
   ...props
 }: WordsProps): ReactElement {
-  const [variant, usualColor] = KINDS[kind]
   const colors = useColors()
   return (
     <Text
       {...props}
       {...(level && { role: "heading", "aria-level": level })}
-      variant={variant}
-      style={[styles.text, { color: colors[color ?? usualColor] }, style]}
-    >
-      {children}
-    </Text>
+      style={[styles.text, KINDS[kind], { color: colors[color] }, style]}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  // Paper would force left-to-right on Arabic, and a browser would not break a long word.
   text: {
     flexShrink: 1,
-    writingDirection: "auto",
+    textAlign: "left",
+    // A browser would not break a long word.
     ...Platform.select({ web: { overflowWrap: "anywhere" } as object }),
   },
 })
