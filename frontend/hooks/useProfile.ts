@@ -26,7 +26,7 @@ export function useMyId(): string | undefined {
   return useCredentials((credentials) => credentials?.profileId)
 }
 
-async function changeProfile(change: ProfileChange): Promise<void> {
+export async function changeProfile(change: ProfileChange): Promise<void> {
   queryClient.setQueryData(keys.me, await rest.patch<Profile>("/me", change))
 }
 

@@ -4,7 +4,7 @@ import { Form } from "@/components/Form"
 import { MoneyField } from "@/components/MoneyField"
 import { StackScreen } from "@/components/StackScreen"
 import { TextField } from "@/components/TextField"
-import { useExchangeEditor } from "@/hooks/useExchanges"
+import { useExchangeEditor } from "@/hooks/useExchangeEditor"
 import { useExit } from "@/hooks/useLeaveGuard"
 import type { ScreenFor } from "../routes"
 

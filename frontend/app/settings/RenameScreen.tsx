@@ -3,7 +3,7 @@ import { Form } from "@/components/Form"
 import { StackScreen } from "@/components/StackScreen"
 import { TextField } from "@/components/TextField"
 import { useExit } from "@/hooks/useLeaveGuard"
-import { useNameEditor } from "@/hooks/useProfile"
+import { useNameEditor } from "@/hooks/useNameEditor"
 import type { ScreenFor } from "../routes"
 
 export function RenameScreen({
