@@ -5,21 +5,19 @@ const appId = `${process.env.APP_ID ?? "example.giftwishlist"}${isDev ? ".dev" :
 
 // With an https server, its invite links open the installed app.
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
-const linkHost = serverUrl?.startsWith("https:")
-  ? new URL(serverUrl).host
-  : undefined
+const links = serverUrl?.startsWith("https:") ? new URL(serverUrl) : undefined
 
 const config: ExpoConfig = {
   name: isDev ? "Gift Wishlist (Dev)" : "Gift Wishlist",
   slug: "group-gift-wishlist",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: isDev ? "giftwishlist-dev" : "giftwishlist",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    associatedDomains: links ? [`applinks:${links.host}`] : undefined,
   },
   android: {
     package: appId,
@@ -29,19 +27,29 @@ const config: ExpoConfig = {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: "#0A62C7",
     },
-    intentFilters: linkHost
+    intentFilters: links
       ? [
           {
             action: "VIEW",
             autoVerify: true,
             category: ["BROWSABLE", "DEFAULT"],
-            data: [{ scheme: "https", host: linkHost, pathPrefix: "/join/" }],
+            // Android matches the host and the port apart.
+            data: [
+              {
+                scheme: "https",
+                host: links.hostname,
+                ...(links.port && { port: links.port }),
+                pathPrefix: "/join/",
+              },
+            ],
           },
         ]
       : undefined,
   },
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
+    // Built with Xcode 27, an app that has no scenes crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-font",
     "expo-localization",
     "expo-notifications",

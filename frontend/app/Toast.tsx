@@ -1,5 +1,10 @@
 import { useEffect, type ReactElement } from "react"
-import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useOverlays } from "@/api/overlays"
 import { Words } from "@/components/Words"
@@ -8,7 +13,7 @@ import { useColors } from "@/hooks/useColors"
 
 const SHOWN_MS = 4000
 
-export function Toast(): ReactElement | null {
+export function Toast(): ReactElement {
   const toast = useOverlays((overlays) => overlays.toast)
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
@@ -23,27 +28,38 @@ export function Toast(): ReactElement | null {
     return () => clearTimeout(timer)
   }, [toast])
 
-  if (!toast) return null
+  // The layer is always there, since it only learns of a keyboard that opens after it.
   return (
-    <View
-      role="alert"
-      style={[styles.place, { bottom: bottom + ADD_BUTTON_CLEARANCE }]}
-    >
-      <View style={[styles.pill, { backgroundColor: colors.text }]}>
-        <Words kind="label" color="ground" style={styles.text}>
-          {toast.message}
-        </Words>
-      </View>
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      {toast && (
+        <View
+          role="alert"
+          style={[
+            styles.pill,
+            {
+              backgroundColor: colors.text,
+              marginBottom: bottom + ADD_BUTTON_CLEARANCE,
+            },
+          ]}
+        >
+          <Words kind="label" color="ground" style={styles.text}>
+            {toast.message}
+          </Words>
+        </View>
+      )}
+    </KeyboardAvoidingView>
   )
 }
 
 const styles = StyleSheet.create({
-  place: {
+  layer: {
     position: "absolute",
+    top: 0,
+    bottom: 0,
     left: GUTTER,
     right: GUTTER,
     alignItems: "center",
+    justifyContent: "flex-end",
     pointerEvents: "none",
   },
   pill: {

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native"
 import type { CSSProperties, ReactElement } from "react"
 import type { Stacking } from "./stacking"
+import { stackingRouter } from "./stackingRouter"
 
 const SHOWN: CSSProperties = {
   display: "flex",
@@ -22,6 +23,7 @@ function Layer({ children }: { children: ReactElement }): ReactElement {
 
 // The stack takes a covered screen out of the layout, unless a transparent modal covers it.
 export const STACKING: Stacking = {
+  UNSTABLE_router: stackingRouter,
   screenOptions: { headerShown: false, presentation: "transparentModal" },
   screenLayout: ({ children }) => <Layer>{children}</Layer>,
 }

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
 import { useFormState, type FieldValues } from "react-hook-form"
-import { StyleSheet } from "react-native"
-import { GUTTER } from "@/constants/layout"
 import type { Editor } from "@/hooks/useEditor"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { BottomBar } from "./BottomBar"
-import { Scroll } from "./Scroll"
+import { FieldScroll } from "./FieldScroll"
 import { SubmitButton } from "./SubmitButton"
 
 type FormProps<Values extends FieldValues> = {
@@ -26,14 +24,10 @@ export function Form<Values extends FieldValues>({
   useLeaveGuard((isDirty || hasOtherChanges) && !isLeaving)
   return (
     <>
-      <Scroll contentContainerStyle={styles.fields}>{children}</Scroll>
+      <FieldScroll>{children}</FieldScroll>
       <BottomBar>
         <SubmitButton editor={editor} label="Save" isDone={isLeaving} />
       </BottomBar>
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  fields: { padding: GUTTER, gap: GUTTER },
-})

@@ -1,6 +1,8 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
 import * as Notifications from "expo-notifications"
 
 const CHANNEL = "inbox"
+const ASKED = "asked-to-notify"
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -18,9 +20,11 @@ export async function askToNotify(): Promise<void> {
     name: "Inbox",
     importance: Notifications.AndroidImportance.DEFAULT,
   })
-  const { status } = await Notifications.getPermissionsAsync()
-  if (status === Notifications.PermissionStatus.UNDETERMINED)
-    await Notifications.requestPermissionsAsync()
+  // Android 13 and later answer alike before the question and after one "no", so it is noted here.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+  if (granted || !canAskAgain || (await AsyncStorage.getItem(ASKED))) return
+  await Notifications.requestPermissionsAsync()
+  await AsyncStorage.setItem(ASKED, "yes")
 }
 
 export async function showSystemNotification(

@@ -45,12 +45,16 @@ jest.mock("expo-network", () => ({
 }))
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },
-  PermissionStatus: { UNDETERMINED: "undetermined" },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  // A fresh install, as NotificationPermissionsModule.kt and EXPermissionsService.m report it.
   getPermissionsAsync: jest.fn(async () => ({
-    status: "undetermined",
+    status:
+      require("react-native").Platform.OS === "android"
+        ? "denied"
+        : "undetermined",
     granted: false,
+    canAskAgain: true,
   })),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
