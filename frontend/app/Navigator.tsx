@@ -5,7 +5,13 @@ import {
   type Theme,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { useEffect, useMemo, useState, type ReactElement } from "react"
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from "react"
 import { useTheme } from "react-native-paper"
 import { useArrival } from "@/api/auth/arrival"
 import type { Credentials } from "@/api/auth/session-store"
@@ -13,25 +19,37 @@ import { keepAppShell } from "@/api/device/app-shell"
 import { closeSheet } from "@/api/overlays"
 import type { AppTheme } from "@/constants/theme"
 import { LiveContext, useLiveConnection } from "@/hooks/useLive"
-import { ExchangeEditorScreen } from "./exchanges/ExchangeEditorScreen"
-import { ExchangeInvitesScreen } from "./exchanges/ExchangeInvitesScreen"
-import { ExchangeScreen } from "./exchanges/ExchangeScreen"
-import { ExclusionsScreen } from "./exchanges/ExclusionsScreen"
-import { JoinScreen } from "./invites/JoinScreen"
-import { ItemEditorScreen } from "./items/ItemEditorScreen"
-import { ItemScreen } from "./items/ItemScreen"
+import { later } from "./later"
 import { LINKING, stateForPath } from "./linking"
-import { ListEditorScreen } from "./lists/ListEditorScreen"
-import { ListPeopleScreen } from "./lists/ListPeopleScreen"
 import { ListScreen } from "./lists/ListScreen"
 import { ReorderScreen } from "./lists/ReorderScreen"
-import type { StackRoutes } from "./routes"
-import { RenameScreen } from "./settings/RenameScreen"
+import type { ScreenFor, StackRoutes } from "./routes"
 import { STACKING } from "./stacking"
 import { Tabs } from "./Tabs"
-import { ChatScreen } from "./threads/ChatScreen"
 
 const Stack = createNativeStackNavigator<StackRoutes>()
+
+const SCREENS = {
+  Tabs,
+  List: ListScreen,
+  Reorder: ReorderScreen,
+  ListEditor: later("ListEditorScreen"),
+  ListPeople: later("ListPeopleScreen"),
+  Chat: later("ChatScreen"),
+  Item: later("ItemScreen"),
+  ItemEditor: later("ItemEditorScreen"),
+  Join: later("JoinScreen"),
+  Exchange: later("ExchangeScreen"),
+  ExchangeEditor: later("ExchangeEditorScreen"),
+  ExchangeInvites: later("ExchangeInvitesScreen"),
+  Exclusions: later("ExclusionsScreen"),
+  Rename: later("RenameScreen"),
+} satisfies { [Name in keyof StackRoutes]: ComponentType<ScreenFor<Name>> }
+
+/** A screen about another list, item or exchange is another screen. */
+function idOf({ params }: { params?: object }): string | undefined {
+  return params && "id" in params ? String(params.id) : undefined
+}
 
 function navigationTheme({ dark, tokens }: AppTheme): Theme {
   return {
@@ -67,42 +85,14 @@ export function Navigator({ credentials }: NavigatorProps): ReactElement {
         onStateChange={closeSheet}
       >
         <Stack.Navigator {...STACKING}>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen
-            name="List"
-            component={ListScreen}
-            getId={({ params }) => params.id}
-          />
-          <Stack.Screen name="ListEditor" component={ListEditorScreen} />
-          <Stack.Screen name="ListPeople" component={ListPeopleScreen} />
-          <Stack.Screen name="Reorder" component={ReorderScreen} />
-          <Stack.Screen
-            name="Chat"
-            component={ChatScreen}
-            getId={({ params }) => params.id}
-          />
-          <Stack.Screen
-            name="Item"
-            component={ItemScreen}
-            getId={({ params }) => params.id}
-          />
-          <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
-          <Stack.Screen name="Join" component={JoinScreen} />
-          <Stack.Screen
-            name="Exchange"
-            component={ExchangeScreen}
-            getId={({ params }) => params.id}
-          />
-          <Stack.Screen
-            name="ExchangeEditor"
-            component={ExchangeEditorScreen}
-          />
-          <Stack.Screen
-            name="ExchangeInvites"
-            component={ExchangeInvitesScreen}
-          />
-          <Stack.Screen name="Exclusions" component={ExclusionsScreen} />
-          <Stack.Screen name="Rename" component={RenameScreen} />
+          {Object.entries(SCREENS).map(([name, screen]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackRoutes}
+              component={screen as ComponentType}
+              getId={idOf}
+            />
+          ))}
         </Stack.Navigator>
       </NavigationContainer>
     </LiveContext>

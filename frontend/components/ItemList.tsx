@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react"
 import { FlatList, StyleSheet, type FlatListProps } from "react-native"
-import Animated, { FadeIn, ReduceMotion } from "react-native-reanimated"
 import { ADD_BUTTON_CLEARANCE } from "@/constants/layout"
+import { FadeIn } from "./FadeIn"
 
 type ItemListProps<Item> = Pick<
   FlatListProps<Item>,
@@ -10,8 +10,6 @@ type ItemListProps<Item> = Pick<
   items: Item[]
   renderRow(item: Item): ReactElement
 }
-
-const FADE_IN = FadeIn.duration(320).reduceMotion(ReduceMotion.System)
 
 /** Draws only the rows near the screen. A row that arrives while it is open fades in. */
 export function ItemList<Item extends { id: string }>({
@@ -29,7 +27,7 @@ export function ItemList<Item extends { id: string }>({
         startedWith.has(item.id) ? (
           renderRow(item)
         ) : (
-          <Animated.View entering={FADE_IN}>{renderRow(item)}</Animated.View>
+          <FadeIn>{renderRow(item)}</FadeIn>
         )
       }
       initialNumToRender={12}

@@ -1,15 +1,8 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
-import {
-  ERRORS,
-  readInviteCode,
-  type InvitePreview,
-  type InviteTarget,
-} from "@wishlist/contract"
+import type { InvitePreview, InviteTarget } from "@wishlist/contract"
 import { useEffect, useEffectEvent } from "react"
-import { z } from "zod"
 import { askToNotify } from "@/api/push/system-notifications"
 import { rest } from "@/api/rest/client"
-import { useEditor, type Editor } from "./useEditor"
 import { useMyId } from "./useProfile"
 import { useWrite } from "./useWrite"
 
@@ -26,27 +19,6 @@ export function useInvitePreview(
     // Offline it fails at once, instead of waiting without a word.
     networkMode: "always",
   })
-}
-
-const codeEntrySchema = z.object({
-  code: z.string().transform((typed, context) => {
-    const code = readInviteCode(typed)
-    // To a person, a mistyped code and an unknown one are the same mistake.
-    if (!code)
-      context.addIssue(
-        `${ERRORS.invite_invalid[1]}. A code has 8 letters and digits, and never 0, 1, I, L or O.`
-      )
-    return code ?? z.NEVER
-  }),
-})
-
-/** A refused code stays in its field, to be corrected. */
-export function useCodeEntry(
-  onValid: (code: string) => void
-): Editor<{ code: string }, { code: string }> {
-  return useEditor(codeEntrySchema, { code: "" }, ({ code }) =>
-    rest.get(pathOf(code)).then(() => onValid(code))
-  )
 }
 
 type Join = {

@@ -1,19 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
-import {
-  newListSchema,
-  type ListDetail,
-  type ListSummary,
-  type NewList,
-} from "@wishlist/contract"
-import type { z } from "zod"
+import type { ListDetail, ListSummary } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
 import { forget, patch, refresh } from "@/api/cache/query-client"
-import { storeList } from "@/api/cache/updates"
 import { askFirst } from "@/api/overlays"
 import { rest } from "@/api/rest/client"
 import { fetchList, fetchLists } from "@/api/rest/list-queries"
-import { useEditor, type Editor } from "./useEditor"
 import { useTopic } from "./useLive"
 import { useOverview } from "./useOverview"
 import { useMyId } from "./useProfile"
@@ -36,27 +28,6 @@ export function useKnownList(
     queryKey: keys.list(id ?? ""),
     queryFn: id ? () => fetchList(id) : skipToken,
     refetchOnMount: false,
-  })
-}
-
-export type ListForm = z.input<typeof newListSchema>
-
-export function useListEditor(
-  list: ListDetail | undefined,
-  onSaved: (id: string) => void
-): Editor<ListForm, NewList> {
-  const initial: ListForm = {
-    title: list?.title ?? "",
-    occasion: list?.occasion ?? "birthday",
-    eventDate: list?.eventDate ?? null,
-    note: list?.note ?? "",
-  }
-  return useEditor(newListSchema, initial, async (fields) => {
-    const saved = await (list
-      ? rest.patch<ListDetail>(`/lists/${list.id}`, fields)
-      : rest.post<ListDetail>("/lists", fields))
-    storeList(saved)
-    onSaved(saved.id)
   })
 }
 

@@ -4,7 +4,7 @@ import { Scroll } from "@/components/Scroll"
 import { StackScreen } from "@/components/StackScreen"
 import { SubmitButton } from "@/components/SubmitButton"
 import { TextField } from "@/components/TextField"
-import { useCodeEntry } from "@/hooks/useJoin"
+import { useCodeEntry } from "@/hooks/useCodeEntry"
 import type { ScreenFor } from "../routes"
 import { Invitation } from "./Invitation"
 

@@ -8,7 +8,8 @@ import { StackScreen } from "@/components/StackScreen"
 import { TextField } from "@/components/TextField"
 import { OCCASIONS } from "@/constants/labels"
 import { useExit } from "@/hooks/useLeaveGuard"
-import { useListEditor, useListExits } from "@/hooks/useLists"
+import { useListEditor } from "@/hooks/useListEditor"
+import { useListExits } from "@/hooks/useLists"
 import type { ScreenFor } from "../routes"
 
 export function ListEditorScreen({
