@@ -1,5 +1,7 @@
 import {
-  findLink,
+  findLinks,
+  productLink,
+  tidyLine,
   itemFieldsSchema,
   newExchangeSchema,
   type ItemFields,
@@ -7,7 +9,7 @@ import {
 } from "@wishlist/contract"
 import { z } from "zod"
 import { readPrice } from "./readPrice"
-import { titleOfLink } from "./words"
+import { titleOfLink } from "./titleOfLink"
 
 // Each form turns what was typed into the API's input, and leaves the rules to the contract.
 
@@ -26,14 +28,16 @@ export function splitSharedText({
   title,
   url,
 }: Pick<ItemForm, "title" | "url">): Pick<ItemForm, "title" | "url"> {
-  const shared = findLink(url.trim() ? url : title)
+  const text = url.trim() ? url : title
+  const shared = productLink(findLinks(text))
   if (!shared) return { title, url }
   return {
     url: shared.url,
     title:
       url.trim() && title.trim()
         ? title
-        : shared.rest || titleOfLink(shared.url),
+        : tidyLine(text.slice(0, shared.start) + text.slice(shared.end)) ||
+          titleOfLink(shared.url),
   }
 }
 
