@@ -126,7 +126,7 @@ test("a giver sees at least 7 wishes with price and state at once", async ({
   )
   const seventh = rows(await visit(ben, `/list/${list.id}`)).nth(6)
   await expect(seventh).toBeInViewport({ ratio: 1 })
-  await expect(seventh).toContainText(/Free.*€22\.00/)
+  await expect(seventh).toContainText(/€22\.00.*Free/)
 })
 
 test("a wide window gets a centred column", async ({ server, visit }) => {

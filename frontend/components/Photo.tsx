@@ -18,12 +18,12 @@ export function Photo({ uri, size, label = "" }: PhotoProps): ReactElement {
       source={useImageSource(uri)}
       accessibilityLabel={label}
       contentFit={size === "full" ? "contain" : "cover"}
-      style={[SIZES[size], { backgroundColor: colors.neutralSoft }]}
+      style={[PHOTO_SIZES[size], { backgroundColor: colors.neutralSoft }]}
     />
   )
 }
 
-const SIZES = {
+export const PHOTO_SIZES = {
   row: { width: 44, height: 44, borderRadius: 8 },
   preview: { width: 88, height: 88, borderRadius: RADIUS },
   full: { width: "100%", height: 260 },

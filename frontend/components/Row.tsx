@@ -7,7 +7,10 @@ import { IconButton } from "./IconButton"
 import { Tappable } from "./Tappable"
 import { Words } from "./Words"
 
-type RowProps = Pick<PressableProps, "role" | "aria-checked" | "testID"> & {
+type RowProps = Pick<
+  PressableProps,
+  "role" | "aria-checked" | "aria-expanded" | "testID"
+> & {
   title: string
   titleColor?: keyof Colors
   detail?: string

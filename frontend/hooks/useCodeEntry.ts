@@ -1,6 +1,6 @@
 import { ERRORS, readInviteCode } from "@wishlist/contract"
 import { z } from "zod"
-import { rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
 import { useEditor, type Editor } from "./useEditor"
 
 const codeEntrySchema = z.object({
@@ -20,6 +20,6 @@ export function useCodeEntry(
   onValid: (code: string) => void
 ): Editor<{ code: string }, { code: string }> {
   return useEditor(codeEntrySchema, { code: "" }, ({ code }) =>
-    rest.get(`/invites/${code}`).then(() => onValid(code))
+    api.get("/invites/{code}", { path: { code } }).then(() => onValid(code))
   )
 }

@@ -5,56 +5,56 @@ import {
   type InviteTarget,
   type NewInvite,
 } from "@wishlist/contract"
-import { setStringAsync } from "expo-clipboard"
 import { keys } from "@/api/cache/keys"
 import { patch } from "@/api/cache/query-client"
-import { CAN_SHARE, openShareMenu } from "@/api/device/sharing"
-import { askFirst, showToast } from "@/api/overlays"
-import { rest } from "@/api/rest/client"
-import { shareText } from "@/utils/shareText"
+import { askFirst } from "@/api/overlays"
+import { api } from "@/api/rest/client"
 import { useWrite } from "./useWrite"
 
-export type InviteActions = {
-  /** Missing where the system has no share menu. */
-  share?: (invite: Invite) => void
-  copyLink(invite: Invite): void
-  copyCode(invite: Invite): void
+/** An invite that ends sooner could be over before it is read. */
+const WORTH_SENDING_MS = 12 * 60 * 60 * 1000
+
+export type Validity = Omit<NewInvite, keyof InviteTarget>
+
+type Invites = {
+  invites: UseQueryResult<Invite[]>
+  create(validity: Validity, then?: (invite: Invite) => void): void
+  /** Acts on the newest invite, and makes one first if there is none. */
+  withInvite(act: (invite: Invite) => void): void
   revoke(invite: Invite): void
 }
 
-type Invites = InviteActions & {
-  invites: UseQueryResult<Invite[]>
-  create(days: NewInvite["days"]): void
-  isWriting: boolean
-}
-
-async function copy(text: string, what: string): Promise<void> {
-  showToast(
-    (await setStringAsync(text))
-      ? `${what} copied`
-      : "Copying did not work. Select the text instead."
-  )
-}
-
-export function useInvites(target: InviteTarget, title: string): Invites {
-  const { write, isWriting } = useWrite()
+export function useInvites(target: InviteTarget): Invites {
+  const writer = useWrite()
   const queryKey = keys.invites(target.targetId)
+  const invites = useQuery({
+    queryKey,
+    queryFn: () => api.get("/invites", { query: target }),
+  })
+
+  function drop(code: string, all: Invite[]): Invite[] {
+    return all.filter((invite) => invite.code !== code)
+  }
+
+  const create: Invites["create"] = (validity, then) =>
+    writer.write(async () => {
+      const invite = await writer.create((key) =>
+        api.post("/invites", { body: { ...target, ...validity }, key })
+      )
+      patch<Invite[]>(queryKey, (all) => [invite, ...drop(invite.code, all)])
+      then?.(invite)
+    }, JSON.stringify(validity))
+
   return {
-    invites: useQuery({
-      queryKey,
-      queryFn: () => rest.get<Invite[]>("/invites", target),
-    }),
-    isWriting,
-    create: (days) =>
-      write(async () => {
-        const invite = await rest.post<Invite>("/invites", { ...target, days })
-        patch<Invite[]>(queryKey, (invites) => [invite, ...invites])
-      }),
-    share: CAN_SHARE
-      ? (invite) => void openShareMenu(shareText(title, invite))
-      : undefined,
-    copyLink: ({ url }) => void copy(url, "Link"),
-    copyCode: ({ code }) => void copy(formatInviteCode(code), "Code"),
+    invites,
+    create,
+    withInvite(act) {
+      const newest = invites.data?.find(
+        ({ expiresAt }) => Date.parse(expiresAt) > Date.now() + WORTH_SENDING_MS
+      )
+      if (newest) act(newest)
+      else create({}, act)
+    },
     revoke: ({ code }) =>
       askFirst(
         {
@@ -65,12 +65,10 @@ export function useInvites(target: InviteTarget, title: string): Invites {
           isDanger: true,
         },
         () =>
-          write(async () => {
-            await rest.delete(`/invites/${code}`)
-            patch<Invite[]>(queryKey, (invites) =>
-              invites.filter((invite) => invite.code !== code)
-            )
-          })
+          writer.write(async () => {
+            await api.delete("/invites/{code}", { path: { code } })
+            patch<Invite[]>(queryKey, (all) => drop(code, all))
+          }, code)
       ),
   }
 }

@@ -2,12 +2,11 @@ import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { InvitePreview, InviteTarget } from "@wishlist/contract"
 import { useEffect, useEffectEvent } from "react"
 import { askToNotify } from "@/api/push/system-notifications"
-import { rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
 import { useMyId } from "./useProfile"
 import { useWrite } from "./useWrite"
 
 const PASSING = { gcTime: 0, meta: { isPassing: true } }
-const pathOf = (code: string): string => `/invites/${encodeURIComponent(code)}`
 
 export function useInvitePreview(
   code: string | null
@@ -15,7 +14,9 @@ export function useInvitePreview(
   return useQuery({
     ...PASSING,
     queryKey: ["invite", code, useMyId()],
-    queryFn: code ? () => rest.get<InvitePreview>(pathOf(code)) : skipToken,
+    queryFn: code
+      ? () => api.get("/invites/{code}", { path: { code } })
+      : skipToken,
     // Offline it fails at once, instead of waiting without a word.
     networkMode: "always",
   })
@@ -37,7 +38,7 @@ export function useJoin(
   const { data: joined } = useQuery({
     ...PASSING,
     queryKey: ["invite", code, "target"],
-    queryFn: () => rest.get<InviteTarget | null>(`${pathOf(code)}/target`),
+    queryFn: () => api.get("/invites/{code}/target", { path: { code } }),
     enabled: preview.isSuccess,
   })
 
@@ -51,7 +52,7 @@ export function useJoin(
     isJoining: isWriting,
     join: () =>
       write(async () => {
-        onJoined(await rest.post<InviteTarget>(`${pathOf(code)}/join`))
+        onJoined(await api.post("/invites/{code}/join", { path: { code } }))
         askToNotify().catch(() => {})
       }),
   }

@@ -1,11 +1,12 @@
 import {
   newListSchema,
+  type ListChange,
   type ListDetail,
   type NewList,
 } from "@wishlist/contract"
 import type { z } from "zod"
 import { storeList } from "@/api/cache/updates"
-import { rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
 import { useEditor, type Editor } from "./useEditor"
 
 export type ListForm = z.input<typeof newListSchema>
@@ -20,11 +21,17 @@ export function useListEditor(
     eventDate: list?.eventDate ?? null,
     note: list?.note ?? "",
   }
-  return useEditor(newListSchema, initial, async (fields) => {
-    const saved = await (list
-      ? rest.patch<ListDetail>(`/lists/${list.id}`, fields)
-      : rest.post<ListDetail>("/lists", fields))
-    storeList(saved)
-    onSaved(saved.id)
-  })
+  return useEditor(
+    newListSchema,
+    initial,
+    async (fields, { changed, create }) => {
+      const edit = (id: string, body: ListChange): Promise<ListDetail> =>
+        api.patch("/lists/{id}", { path: { id }, body })
+      const saved = await (list
+        ? edit(list.id, changed)
+        : create((key) => api.post("/lists", { body: fields, key }), edit))
+      storeList(saved)
+      onSaved(saved.id)
+    }
+  )
 }

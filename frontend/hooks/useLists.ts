@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
-import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { ListDetail, ListSummary } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
 import { forget, patch, refresh } from "@/api/cache/query-client"
 import { askFirst } from "@/api/overlays"
-import { rest } from "@/api/rest/client"
-import { fetchList, fetchLists } from "@/api/rest/list-queries"
+import { api } from "@/api/rest/client"
+import { fetchLists, listQuery } from "@/api/rest/list-queries"
 import { useTopic } from "./useLive"
 import { useOverview } from "./useOverview"
 import { useMyId } from "./useProfile"
@@ -17,7 +17,7 @@ export function useLists(): UseQueryResult<ListSummary[]> {
 
 export function useLiveList(id: string): UseQueryResult<ListDetail> {
   useTopic("list", id)
-  return useQuery({ queryKey: keys.list(id), queryFn: () => fetchList(id) })
+  return useQuery(listQuery(id))
 }
 
 /** For a screen on top of the list's own, which keeps it fresh. */
@@ -25,8 +25,8 @@ export function useKnownList(
   id: string | undefined
 ): UseQueryResult<ListDetail> {
   return useQuery({
-    queryKey: keys.list(id ?? ""),
-    queryFn: id ? () => fetchList(id) : skipToken,
+    ...listQuery(id ?? ""),
+    enabled: !!id,
     refetchOnMount: false,
   })
 }
@@ -42,9 +42,9 @@ export function useListExits(leave = (go: () => void): void => go()): {
   const { write } = useWrite()
   const myId = useMyId()
 
-  function exit(id: string, path: string): void {
+  function exit(id: string, request: () => Promise<unknown>): void {
     write(async () => {
-      await rest.delete(path)
+      await request()
       patch<ListSummary[]>(keys.lists, (lists) =>
         lists.filter((list) => list.id !== id)
       )
@@ -65,7 +65,7 @@ export function useListExits(leave = (go: () => void): void => go()): {
           confirmLabel: "Delete list",
           isDanger: true,
         },
-        () => exit(id, `/lists/${id}`)
+        () => exit(id, () => api.delete("/lists/{id}", { path: { id } }))
       ),
     leaveList: ({ id, title }) =>
       askFirst(
@@ -75,7 +75,12 @@ export function useListExits(leave = (go: () => void): void => go()): {
           confirmLabel: "Leave list",
           isDanger: true,
         },
-        () => exit(id, `/lists/${id}/members/${myId}`)
+        () =>
+          exit(id, () =>
+            api.delete("/lists/{id}/members/{profileId}", {
+              path: { id, profileId: myId! },
+            })
+          )
       ),
   }
 }

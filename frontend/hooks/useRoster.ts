@@ -3,7 +3,7 @@ import type { Member } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
 import { patch } from "@/api/cache/query-client"
 import { askFirst } from "@/api/overlays"
-import { rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
 import { useWrite } from "./useWrite"
 
 export function useRoster(listId: string): {
@@ -15,7 +15,7 @@ export function useRoster(listId: string): {
   return {
     members: useQuery({
       queryKey,
-      queryFn: () => rest.get<Member[]>(`/lists/${listId}/members`),
+      queryFn: () => api.get("/lists/{id}/members", { path: { id: listId } }),
     }),
     // The question never varies, since it must not hint at a reservation.
     remove: ({ id, displayName }) =>
@@ -29,7 +29,9 @@ export function useRoster(listId: string): {
         },
         () =>
           write(async () => {
-            await rest.delete(`/lists/${listId}/members/${id}`)
+            await api.delete("/lists/{id}/members/{profileId}", {
+              path: { id: listId, profileId: id },
+            })
             patch<Member[]>(queryKey, (members) =>
               members.filter((member) => member.id !== id)
             )

@@ -4,16 +4,18 @@ import { showMenu } from "@/api/overlays"
 import { Badges } from "@/components/Badges"
 import { Button } from "@/components/Button"
 import { ItemFacts } from "@/components/ItemFacts"
-import { Photo } from "@/components/Photo"
 import { Pill } from "@/components/Pill"
 import { Row } from "@/components/Row"
 import { Wrap } from "@/components/Wrap"
 import { useClaimActions } from "@/hooks/useClaims"
 import { badgesOf, myClaim, OVER_BUDGET } from "@/utils/giftState"
 import { nameOf } from "@/utils/words"
+import { GiftMarks } from "./GiftMarks"
+import { Thumbnail } from "./Thumbnail"
 
 type GiftRowProps = {
   item: GiverItem
+  hasThumbnail: boolean
   isOverBudget: boolean
   onOpen(id: string): void
 }
@@ -21,6 +23,7 @@ type GiftRowProps = {
 /** An item as a giver sees it. Memoised, so that one claim redraws one row. */
 export const GiftRow = memo(function GiftRow({
   item,
+  hasThumbnail,
   isOverBudget,
   onOpen,
 }: GiftRowProps): ReactElement {
@@ -35,9 +38,7 @@ export const GiftRow = memo(function GiftRow({
         item.suggestedBy &&
         `Suggestion from ${nameOf(item.suggestedBy, item.isMine)}`
       }
-      leading={
-        !!item.thumbnailUrl && <Photo uri={item.thumbnailUrl} size="row" />
-      }
+      leading={hasThumbnail && <Thumbnail uri={item.thumbnailUrl} />}
       trailing={
         first && (
           <Button
@@ -53,10 +54,14 @@ export const GiftRow = memo(function GiftRow({
       onPress={() => onOpen(item.id)}
       onMenu={first && (() => showMenu(item.title, actions))}
     >
+      {/* The state has a line of its own, since "Free" beside a price reads as one. */}
       <Wrap>
-        <Badges badges={badgesOf(item)} />
         <ItemFacts item={item} />
         {isOverBudget && <Pill {...OVER_BUDGET} />}
+      </Wrap>
+      <Wrap>
+        <Badges badges={badgesOf(item)} />
+        <GiftMarks item={item} />
       </Wrap>
     </Row>
   )

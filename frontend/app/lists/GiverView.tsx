@@ -1,19 +1,19 @@
 import { useNavigation } from "@react-navigation/native"
-import type { GiverItem, GiverList } from "@wishlist/contract"
+import type { GiverList } from "@wishlist/contract"
 import { useCallback, type ReactElement } from "react"
-import { Divider } from "react-native-paper"
+import { StyleSheet, View } from "react-native"
 import { LOCALE } from "@/api/device/locale"
 import { showMenu } from "@/api/overlays"
-import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
 import { EmptyState } from "@/components/EmptyState"
 import { IconButton } from "@/components/IconButton"
 import { ItemList } from "@/components/ItemList"
 import { Notice } from "@/components/Notice"
-import { SectionTitle } from "@/components/SectionTitle"
 import { Words } from "@/components/Words"
 import { Wrap } from "@/components/Wrap"
+import { GUTTER } from "@/constants/layout"
+import { useColors } from "@/hooks/useColors"
 import { useFreeFilter } from "@/hooks/useFreeFilter"
 import { useListExits } from "@/hooks/useLists"
 import { isOverBudget, progressOf } from "@/utils/giftState"
@@ -50,33 +50,16 @@ export function GiverActions({ list }: GiverProps): ReactElement {
 
 export function GiverView({ list }: GiverProps): ReactElement {
   const navigation = useNavigation()
+  const colors = useColors()
   const { shown, isFreeOnly, toggle } = useFreeFilter(list.items)
   const { exchange, owner } = list
-  const firstSuggestion = shown.find((item) => item.isSuggestion)
+  const hasPhotos = list.items.some((item) => item.thumbnailUrl)
   const open = useCallback(
     (id: string) => navigation.navigate("Item", { id }),
     [navigation]
   )
   const suggest = (): void =>
     navigation.navigate("ItemEditor", { listId: list.id, isSuggestion: true })
-
-  function renderRow(item: GiverItem): ReactElement {
-    return (
-      <>
-        {item === firstSuggestion && (
-          <SectionTitle
-            title="Suggestions"
-            detail={`Hidden from ${owner.displayName}`}
-          />
-        )}
-        <GiftRow
-          item={item}
-          isOverBudget={isOverBudget(item, exchange)}
-          onOpen={open}
-        />
-      </>
-    )
-  }
 
   const header = (
     <>
@@ -87,22 +70,26 @@ export function GiverView({ list }: GiverProps): ReactElement {
           text={`You drew ${owner.displayName}, with a budget of ${formatMoney(exchange.budget, exchange.currency, LOCALE)}. You reserve as “Secret giver”.`}
         />
       )}
-      <Block>
+      <View style={[styles.tools, { borderBottomColor: colors.divider }]}>
         {!!list.note && (
           <Words selectable color="muted">
             {list.note}
           </Words>
         )}
         {list.items.length > 0 && (
-          <GivingProgress {...progressOf(list.items)} />
+          <View style={styles.state}>
+            <View style={styles.progress}>
+              <GivingProgress {...progressOf(list.items)} />
+            </View>
+            <Chip
+              role="checkbox"
+              label="Still available"
+              isChecked={isFreeOnly}
+              onPress={toggle}
+            />
+          </View>
         )}
         <Wrap>
-          <Chip
-            role="checkbox"
-            label="Free only"
-            isChecked={isFreeOnly}
-            onPress={toggle}
-          />
           <Button
             isCompact
             label="Group chat"
@@ -118,17 +105,8 @@ export function GiverView({ list }: GiverProps): ReactElement {
             onPress={suggest}
           />
         </Wrap>
-      </Block>
-      <Divider />
-    </>
-  )
-
-  return (
-    <ItemList
-      items={shown}
-      renderRow={renderRow}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
+      </View>
+      {shown.length === 0 && (
         <EmptyState
           icon="lightbulb-outline"
           title={
@@ -136,7 +114,39 @@ export function GiverView({ list }: GiverProps): ReactElement {
           }
           message={`Have an idea? ${owner.displayName} will not see what you suggest.`}
         />
-      }
+      )}
+    </>
+  )
+
+  return (
+    <ItemList
+      items={shown.filter((item) => !item.isSuggestion)}
+      sections={[
+        {
+          title: "Suggestions",
+          detail: `Hidden from ${owner.displayName}`,
+          items: shown.filter((item) => item.isSuggestion),
+        },
+      ]}
+      renderRow={(item) => (
+        <GiftRow
+          item={item}
+          hasThumbnail={hasPhotos}
+          isOverBudget={isOverBudget(item, exchange)}
+          onOpen={open}
+        />
+      )}
+      ListHeaderComponent={header}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  tools: {
+    paddingHorizontal: GUTTER,
+    paddingTop: 8,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  state: { flexDirection: "row", alignItems: "center", gap: GUTTER },
+  progress: { flex: 1, minWidth: "35%" },
+})

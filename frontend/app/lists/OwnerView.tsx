@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { OwnerItem, OwnerList } from "@wishlist/contract"
-import type { ReactElement } from "react"
+import { useCallback, type ReactElement } from "react"
+import useLatestCallback from "use-latest-callback"
 import { showMenu } from "@/api/overlays"
 import { AddButton } from "@/components/AddButton"
 import { Block } from "@/components/Block"
@@ -69,7 +70,7 @@ export function OwnerView({ list }: OwnerProps): ReactElement {
       item,
     })
 
-  function openMenu(item: OwnerItem): void {
+  const openMenu = useLatestCallback((item: OwnerItem) =>
     showMenu(item.title, [
       { label: "Edit", icon: "pencil-outline", onPress: () => edit(item) },
       ...movesFor(item),
@@ -80,7 +81,12 @@ export function OwnerView({ list }: OwnerProps): ReactElement {
         onPress: () => deleteItem(item),
       },
     ])
-  }
+  )
+  const open = useCallback(
+    (id: string) => navigation.navigate("Item", { id }),
+    [navigation]
+  )
+  const hasPhotos = list.items.some((item) => item.thumbnailUrl)
 
   return (
     <>
@@ -89,8 +95,9 @@ export function OwnerView({ list }: OwnerProps): ReactElement {
         renderRow={(item) => (
           <WishRow
             item={item}
-            onPress={() => navigation.navigate("Item", { id: item.id })}
-            onMenu={() => openMenu(item)}
+            hasThumbnail={hasPhotos}
+            onOpen={open}
+            onMenu={openMenu}
           />
         )}
         ListHeaderComponent={
@@ -103,16 +110,16 @@ export function OwnerView({ list }: OwnerProps): ReactElement {
                 </Words>
               </Block>
             )}
+            {list.items.length === 0 && (
+              <EmptyState
+                icon="gift-outline"
+                title="No wishes yet"
+                message="A title is enough. Or paste a link from a shop."
+              >
+                <Button label="Add your first wish" onPress={edit} />
+              </EmptyState>
+            )}
           </>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="gift-outline"
-            title="No wishes yet"
-            message="A title is enough. Or paste a link from a shop."
-          >
-            <Button label="Add your first wish" onPress={edit} />
-          </EmptyState>
         }
       />
       {list.items.length > 0 && <AddButton label="Add a wish" onPress={edit} />}
