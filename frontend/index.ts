@@ -1,4 +1,3 @@
-import "@/utils/zodSetup"
 import { registerRootComponent } from "expo"
 import { App } from "@/app/App"
 

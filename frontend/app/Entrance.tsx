@@ -1,31 +1,33 @@
-import { lazy, Suspense, type ReactElement } from "react"
+import { useEffect, useLayoutEffect, type ReactElement } from "react"
 import { updateArrival, useArrival } from "@/api/auth/arrival"
+import { closeFirstPage } from "@/api/auth/first-page"
 import { useCredentials, type Credentials } from "@/api/auth/session-store"
 import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
-import { Spinner } from "@/components/Spinner"
 import { useProfile } from "@/hooks/useProfile"
 import { Invitation } from "./invites/Invitation"
-import { NameScreen } from "./sign-in/NameScreen"
-import { SignInScreen } from "./sign-in/SignInScreen"
+import { later, prepareLaterScreens } from "./later"
+import { Navigator } from "./Navigator"
 
-// The steps on the way in need no navigator, so an invite link opens on little code.
-const Navigator = lazy(() =>
-  import("./Navigator").then((module) => ({ default: module.Navigator }))
-)
+const SignInScreen = later("SignInScreen")
+const NameScreen = later("NameScreen")
 
 function SignedIn({ credentials }: { credentials: Credentials }): ReactElement {
   const profile = useProfile()
-  const inviteCode = useArrival((arrival) => arrival.inviteCode)
+  const { inviteCode, link } = useArrival()
+  useLayoutEffect(() => void closeFirstPage(), [])
+  useEffect(prepareLaterScreens, [])
 
-  if (!profile.data) {
+  // A list does not wait for the profile. Nobody joins one before they have a name.
+  if (!profile.data && (inviteCode || link)) {
     return (
       <Screen title="Gift Wishlist">
         <Loaded query={profile}>{() => null}</Loaded>
       </Screen>
     )
   }
-  if (profile.data.needsName) return <NameScreen />
+  if (link && link.email !== profile.data?.email) return <SignInScreen />
+  if (profile.data?.needsName) return <NameScreen />
   if (inviteCode) {
     return (
       <Screen>
@@ -42,11 +44,7 @@ function SignedIn({ credentials }: { credentials: Credentials }): ReactElement {
       </Screen>
     )
   }
-  return (
-    <Suspense fallback={<Spinner />}>
-      <Navigator credentials={credentials} />
-    </Suspense>
-  )
+  return <Navigator credentials={credentials} />
 }
 
 /** Sign-in, then a name, then the invite that brought the person, then the app. */

@@ -1,26 +1,48 @@
-import { useEffect, type ComponentType, type ReactElement } from "react"
+import { useEffect, useState, type ElementType, type ReactElement } from "react"
 import { create } from "zustand"
+import { queryClient } from "@/api/cache/query-client"
+import { keepAppShell } from "@/api/device/app-shell"
 import { Spinner } from "@/components/Spinner"
 
 type Screens = typeof import("./later-screens")
 
-const useLater = create<{ screens?: Screens; failure?: unknown }>(() => ({}))
+const QUIET_MS = 700
 
-/** Fetches the screens that a list paints without. A failure shows only when one is opened. */
-export async function loadLaterScreens(): Promise<void> {
-  useLater.setState({ screens: await import("./later-screens") })
+const useScreens = create<Screens | null>(() => null)
+
+async function loadScreens(): Promise<void> {
+  useScreens.setState(await import("./later-screens"), true)
 }
 
-/** Unlike React's `lazy`, it draws at once when the code is there, and tries again after a failure. */
-export function later<Name extends keyof Screens>(name: Name): Screens[Name] {
+/** Fetches the rest of the app once the first screen has its data. Returns a function that cancels that. */
+export function prepareLaterScreens(): () => void {
+  const timer = setInterval(() => {
+    if (queryClient.isFetching()) return
+    clearInterval(timer)
+    // A failure shows when one of the screens is opened.
+    loadScreens().then(keepAppShell, () => {})
+  }, QUIET_MS)
+  return () => clearInterval(timer)
+}
+
+function Downloading(): ReactElement {
+  const [failure, setFailure] = useState<Error>()
+  useEffect(() => void loadScreens().catch(setFailure), [])
+  if (failure) throw failure
+  return <Spinner />
+}
+
+/**
+ * Unlike React's `lazy`, it draws at once when the code is there, and tries again
+ * after a failure. With a stand-in it hastens no download, so a list may use it.
+ */
+export function later<Name extends keyof Screens>(
+  name: Name,
+  standIn: ElementType = Downloading
+): Screens[Name] {
   function Later(props: object): ReactElement {
-    const { screens, failure } = useLater()
-    useEffect(() => {
-      loadLaterScreens().catch((error) => useLater.setState({ failure: error }))
-    }, [])
-    if (!screens && failure) throw failure
-    const Screen = screens?.[name] as ComponentType | undefined
-    return Screen ? <Screen {...props} /> : <Spinner />
+    const Part: ElementType = useScreens((all) => all?.[name]) ?? standIn
+    return <Part {...props} />
   }
   return Later as Screens[Name]
 }

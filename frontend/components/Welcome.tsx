@@ -3,6 +3,8 @@ import { Image, StyleSheet, View } from "react-native"
 import { Scroll } from "./Scroll"
 import { Words } from "./Words"
 
+const LOGO = require("@/assets/logo.png")
+
 type WelcomeProps = { title: string; message: string; children: ReactNode }
 
 /** The page of each step on the way in: sign-in, name and join. */
@@ -15,7 +17,9 @@ export function Welcome({
     <Scroll contentContainerStyle={styles.page}>
       <Image
         aria-hidden
-        source={require("@/assets/logo.png")}
+        source={LOGO}
+        // Without it, the page that is rendered at build time would have no logo.
+        defaultSource={LOGO}
         style={styles.logo}
       />
       <View style={styles.intro}>

@@ -5,37 +5,11 @@ import {
   type MD3Theme,
 } from "react-native-paper"
 import { DARK, LIGHT, type Colors } from "./colors"
-import { REGULAR, SEMIBOLD } from "./fonts"
+import { REGULAR } from "./fonts"
 
 export type AppTheme = MD3Theme & { tokens: Colors }
 
-const base = configureFonts({ config: { ...REGULAR, letterSpacing: 0 } })
-
-const fonts: MD3Theme["fonts"] = {
-  ...base,
-  headlineSmall: {
-    ...base.headlineSmall,
-    ...SEMIBOLD,
-    fontSize: 26,
-    lineHeight: 32,
-  },
-  titleLarge: { ...base.titleLarge, ...SEMIBOLD, fontSize: 19, lineHeight: 24 },
-  titleMedium: {
-    ...base.titleMedium,
-    ...SEMIBOLD,
-    fontSize: 16,
-    lineHeight: 21,
-  },
-  bodyLarge: { ...base.bodyLarge, fontSize: 16, lineHeight: 23 },
-  bodyMedium: { ...base.bodyMedium, fontSize: 14, lineHeight: 19 },
-  labelLarge: { ...base.labelLarge, ...SEMIBOLD, fontSize: 15, lineHeight: 20 },
-  labelMedium: {
-    ...base.labelMedium,
-    ...SEMIBOLD,
-    fontSize: 12.5,
-    lineHeight: 17,
-  },
-}
+const fonts = configureFonts({ config: { ...REGULAR, letterSpacing: 0 } })
 
 function themeFrom(stock: MD3Theme, tokens: Colors): AppTheme {
   const { surface } = tokens

@@ -1,2 +1,5 @@
-/** A phone has the whole app installed already. */
+// A phone has the whole app installed already.
+
 export function keepAppShell(): void {}
+
+export function recoverFromDownload(): void {}

@@ -1,13 +1,11 @@
 import * as SecureStore from "expo-secure-store"
 
-const KEY = "session"
-
-export function readSecret(): Promise<string | null> {
-  return SecureStore.getItemAsync(KEY)
+export function readSecret(key: string): Promise<string | null> {
+  return SecureStore.getItemAsync(key)
 }
 
-export function writeSecret(secret: string | null): Promise<void> {
+export function writeSecret(key: string, secret: string | null): Promise<void> {
   return secret === null
-    ? SecureStore.deleteItemAsync(KEY)
-    : SecureStore.setItemAsync(KEY, secret)
+    ? SecureStore.deleteItemAsync(key)
+    : SecureStore.setItemAsync(key, secret)
 }

@@ -8,11 +8,12 @@ import { useCodeStep } from "@/hooks/useSignIn"
 type CodeStepProps = { email: string }
 
 export function CodeStep({ email }: CodeStepProps): ReactElement {
-  const { editor, resend, isResending, changeAddress } = useCodeStep(email)
+  const { editor, takeLink, resend, isResending, changeAddress } =
+    useCodeStep(email)
   return (
     <Welcome
       title="Check your e-mail"
-      message={`We sent a six-digit code to ${email}. It works for 10 minutes.`}
+      message={`We wrote to ${email}. Enter the six-digit code, or open the link in that e-mail. It works for 10 minutes.`}
     >
       <TextField
         autoFocus
@@ -21,6 +22,7 @@ export function CodeStep({ email }: CodeStepProps): ReactElement {
         label="Code"
         inputMode="numeric"
         autoComplete="one-time-code"
+        onPasted={takeLink}
       />
       <SubmitButton editor={editor} label="Sign in" />
       <Button

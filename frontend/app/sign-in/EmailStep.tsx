@@ -1,45 +1,17 @@
 import type { ReactElement } from "react"
-import { hasCode } from "@/api/rest/api-error"
+import { useArrival } from "@/api/auth/arrival"
 import { Button } from "@/components/Button"
-import { Problem } from "@/components/Problem"
-import { SubmitButton } from "@/components/SubmitButton"
-import { TextField } from "@/components/TextField"
-import { Welcome } from "@/components/Welcome"
-import { useInvitePreview } from "@/hooks/useJoin"
-import { useEmailStep, useProviders } from "@/hooks/useSignIn"
+import { useEmailStep, usePendingInvite, useProviders } from "@/hooks/useSignIn"
+import { EmailForm } from "./EmailForm"
 
-type EmailStepProps = { inviteCode: string | null }
-
-export function EmailStep({ inviteCode }: EmailStepProps): ReactElement {
+export function EmailStep(): ReactElement {
   const editor = useEmailStep()
+  const invite = usePendingInvite()
+  const reason = useArrival((arrival) => arrival.reason)
   const { providers, signIn, isSigningIn } = useProviders()
-  const { data: invite, error } = useInvitePreview(inviteCode)
 
   return (
-    <Welcome
-      title={invite ? `${invite.ownerName} invited you` : "Gift Wishlist"}
-      message={
-        invite
-          ? `Sign in to join “${invite.title}”. We e-mail you a code, so there is no password.`
-          : "Share your wishes. Family and friends reserve them, nothing is bought twice, and you see none of it."
-      }
-    >
-      {hasCode(error, "invite_invalid") && (
-        <Problem message={`${error?.message}. Ask for a new one.`} />
-      )}
-      <TextField
-        editor={editor}
-        name="email"
-        label="E-mail"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <SubmitButton
-        editor={editor}
-        label={editor.failure ? "Try again" : "Send me a code"}
-      />
+    <EmailForm editor={editor} invite={invite} reason={reason}>
       {providers.map((provider) => (
         <Button
           key={provider.id}
@@ -49,6 +21,6 @@ export function EmailStep({ inviteCode }: EmailStepProps): ReactElement {
           onPress={() => signIn(provider)}
         />
       ))}
-    </Welcome>
+    </EmailForm>
   )
 }

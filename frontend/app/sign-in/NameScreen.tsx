@@ -1,17 +1,21 @@
 import type { ReactElement } from "react"
+import { signOut } from "@/api/auth/sign-out"
+import { Button } from "@/components/Button"
 import { Screen } from "@/components/Screen"
 import { SubmitButton } from "@/components/SubmitButton"
 import { TextField } from "@/components/TextField"
 import { Welcome } from "@/components/Welcome"
-import { useNameEditor } from "@/hooks/useProfile"
+import { useNameEditor } from "@/hooks/useNameEditor"
+import { useProfile } from "@/hooks/useProfile"
 
 export function NameScreen(): ReactElement {
   const editor = useNameEditor("")
+  const email = useProfile().data?.email
   return (
     <Screen>
       <Welcome
         title="What’s your name?"
-        message="The people you share lists with see this name, and never your e-mail address."
+        message={`The people you share lists with see this name, and never your address, ${email}.`}
       >
         <TextField
           autoFocus
@@ -22,6 +26,7 @@ export function NameScreen(): ReactElement {
           autoCapitalize="words"
         />
         <SubmitButton editor={editor} label="Continue" />
+        <Button label="Use another address" look="plain" onPress={signOut} />
       </Welcome>
     </Screen>
   )

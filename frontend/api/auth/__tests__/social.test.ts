@@ -1,13 +1,13 @@
 import { createHash } from "node:crypto"
 import { openAuthSessionAsync } from "expo-web-browser"
-import { rest } from "@/api/rest/client"
-import { signInWithProvider } from "../social"
+import { api } from "@/api/rest/client"
+import { useArrival } from "../arrival"
+import { beginSession } from "../session"
+import { finishSocialSignIn, visitProvider } from "../social"
 
 // The browser tests run this flow against a real provider. This checks what differs on a phone.
-jest.mock("expo-web-browser", () => ({
-  maybeCompleteAuthSession() {},
-  openAuthSessionAsync: jest.fn(),
-}))
+jest.mock("../session")
+jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }))
 jest.mock("expo-crypto", () => {
   const crypto = jest.requireActual("node:crypto")
   return {
@@ -20,28 +20,28 @@ jest.mock("expo-crypto", () => {
   }
 })
 
+beforeEach(() => jest.clearAllMocks())
+
 function providerAnswers(stateOf) {
   openAuthSessionAsync.mockImplementation(async (url, returnUrl) => ({
     type: "success",
     url: `${returnUrl}?code=the-code&state=${stateOf(new URL(url).searchParams.get("state"))}`,
   }))
-  return jest
-    .spyOn(rest, "post")
-    .mockClear()
-    .mockResolvedValue({
-      authorizationEndpoint: "https://id.example/authorize",
-      clientId: "wishlist",
-      redirectUri: "https://gifts.example/auth/social/callback",
-      scopes: ["openid"],
-    })
+  return jest.spyOn(api, "post").mockResolvedValue({
+    authorizationEndpoint: "https://id.example/authorize",
+    clientId: "wishlist",
+    redirectUri: "https://gifts.example/auth/social/callback",
+    scopes: ["openid"],
+  })
 }
 
 test("it returns through the app's scheme, and proves the code with PKCE", async () => {
   const post = providerAnswers((state) => state)
-  await signInWithProvider("example")
+  await visitProvider("example")
+  await finishSocialSignIn()
   const [url, returnUrl] = openAuthSessionAsync.mock.lastCall
   const sent = Object.fromEntries(new URL(url).searchParams)
-  const [, { code, codeVerifier }] = post.mock.calls[1]
+  const { code, codeVerifier } = post.mock.calls[1][1].body
 
   expect([returnUrl, sent.state.split(".")[0], code]).toEqual([
     "giftwishlist://signed-in",
@@ -55,7 +55,8 @@ test("it returns through the app's scheme, and proves the code with PKCE", async
 
 test("an answer to another request is refused", async () => {
   providerAnswers(() => "app.other")
-  await expect(signInWithProvider("example")).rejects.toMatchObject({
-    code: "provider_refused",
-  })
+  await visitProvider("example")
+  await finishSocialSignIn()
+  expect(beginSession).not.toHaveBeenCalled()
+  expect(useArrival.getState().reason).toMatch("could not be confirmed")
 })
