@@ -17,7 +17,7 @@ export type StackRoutes = {
   ListPeople: ById
   Reorder: ById
   Chat: ById
-  Item: ById
+  Item: ById & { isAtComments?: boolean }
   ItemEditor: { listId: string; isSuggestion: boolean; item?: OwnerItem }
   Join: { code?: string }
   Exchange: ById

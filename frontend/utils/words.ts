@@ -1,3 +1,5 @@
+import { toUnicode } from "punycode/"
+
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`
 }
@@ -9,24 +11,17 @@ export function dotted(
   return parts.filter(Boolean).join(" · ")
 }
 
+/** A shop's name as people write it, unless Latin letters mix with Greek or Cyrillic look-alikes. */
 export function hostOf(url: string): string {
-  return url.replace(/^https?:\/\/([^/]*@)?(www\.)?/, "").split(/[/?#]/)[0]!
-}
-
-/** Shops name the product in the address, as in /blue-stoneware-mug-1234.html. No page is fetched. */
-export function titleOfLink(url: string): string {
-  const slugs = new URL(url).pathname.split("/").map((part) => {
-    const words = new URLSearchParams(`=${part}`)
-      .get("")!
-      .replace(/\.\w+$/, "")
-      .split(/[-_\s]+/)
-    return words.filter((word) => /^(?!.*\d{4})[^=]+$/.test(word))
-  })
-  const [longest = []] = slugs
-    .filter((words) => words.length > 1)
-    .sort((a, b) => b.length - a.length)
-  const title = longest.slice(0, 12).join(" ") || hostOf(url)
-  return title.charAt(0).toUpperCase() + title.slice(1)
+  const host = url
+    .replace(/^https?:\/\/([^/]*@)?(www\.)?/, "")
+    .split(/[/?#]/)[0]!
+  try {
+    const name = toUnicode(host)
+    return /[a-z][^.]*[Ͱ-ԯ]|[Ͱ-ԯ][^.]*[a-z]/.test(name) ? host : name
+  } catch {
+    return host
+  }
 }
 
 export function nameOf(
