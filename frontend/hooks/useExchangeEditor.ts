@@ -4,10 +4,14 @@ import { keys } from "@/api/cache/keys"
 import { startingCurrency } from "@/api/cache/last-currency"
 import { queryClient } from "@/api/cache/query-client"
 import { LOCALE } from "@/api/device/locale"
-import { rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
 import { exchangeFormSchema, type ExchangeForm } from "@/utils/formSchemas"
 import { amountForEditing } from "@/utils/money"
 import { useEditor, type Editor } from "./useEditor"
+
+function edit(id: string, body: Partial<NewExchange>): Promise<Exchange> {
+  return api.patch("/exchanges/{id}", { path: { id }, body })
+}
 
 export function useExchangeEditor(
   exchange: Exchange | undefined,
@@ -20,10 +24,10 @@ export function useExchangeEditor(
     exchangeDate: exchange?.exchangeDate ?? null,
   }
   const schema = useMemo(() => exchangeFormSchema(LOCALE), [])
-  return useEditor(schema, initial, async (fields) => {
+  return useEditor(schema, initial, async (fields, { changed, create }) => {
     const saved = await (exchange
-      ? rest.patch<Exchange>(`/exchanges/${exchange.id}`, fields)
-      : rest.post<Exchange>("/exchanges", fields))
+      ? edit(exchange.id, changed)
+      : create((key) => api.post("/exchanges", { body: fields, key }), edit))
     queryClient.setQueryData(keys.exchange(saved.id), saved)
     onSaved(saved.id)
   })

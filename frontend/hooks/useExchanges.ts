@@ -7,7 +7,7 @@ import type {
 } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
 import { refresh } from "@/api/cache/query-client"
-import { rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
 import { useOverview } from "./useOverview"
 import { useTopic } from "./useLive"
 import { useWrite } from "./useWrite"
@@ -15,7 +15,7 @@ import { useWrite } from "./useWrite"
 export function useExchanges(): UseQueryResult<ExchangeSummary[]> {
   return useOverview(
     keys.exchanges,
-    () => rest.get<ExchangeSummary[]>("/exchanges"),
+    () => api.get("/exchanges"),
     ({ id }) => `exchange:${id}`
   )
 }
@@ -24,7 +24,7 @@ export function useLiveExchange(id: string): UseQueryResult<Exchange> {
   useTopic("exchange", id)
   return useQuery({
     queryKey: keys.exchange(id),
-    queryFn: () => rest.get<Exchange>(`/exchanges/${id}`),
+    queryFn: () => api.get("/exchanges/{id}", { path: { id } }),
   })
 }
 
@@ -35,7 +35,7 @@ export function useAssignment({
 }: Exchange): UseQueryResult<Assignment> {
   return useQuery({
     queryKey: [...keys.assignment(id), drawnAt],
-    queryFn: () => rest.get<Assignment>(`/exchanges/${id}/assignment`),
+    queryFn: () => api.get("/exchanges/{id}/assignment", { path: { id } }),
   })
 }
 
@@ -47,17 +47,17 @@ type Exclusions = {
 
 export function useExclusions(id: string): Exclusions {
   const { write, isWriting } = useWrite()
-  const path = `/exchanges/${id}/exclusions`
+  const path = { id }
   return {
     exclusions: useQuery({
       queryKey: keys.exclusions(id),
-      queryFn: () => rest.get<Exclusion[]>(path),
+      queryFn: () => api.get("/exchanges/{id}/exclusions", { path }),
       meta: { isPassing: true },
     }),
     isSaving: isWriting,
     save: (exclusions, onSaved) =>
       write(async () => {
-        await rest.put(path, exclusions)
+        await api.put("/exchanges/{id}/exclusions", { path, body: exclusions })
         await refresh(keys.exclusions(id))
         onSaved?.()
       }),

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { signOut } from "@/api/auth/sign-out"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { Icon } from "@/components/Icon"
@@ -9,7 +10,8 @@ import { Screen } from "@/components/Screen"
 import { Scroll } from "@/components/Scroll"
 import { SectionTitle } from "@/components/SectionTitle"
 import { useColors } from "@/hooks/useColors"
-import { useAccountActions, useProfile } from "@/hooks/useProfile"
+import { useProfile } from "@/hooks/useProfile"
+import { useDeleteAccount, useSwitches } from "@/hooks/useSettings"
 import { SwitchRow } from "./SwitchRow"
 
 const SWITCHES = [
@@ -22,7 +24,8 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation()
   const colors = useColors()
   const query = useProfile()
-  const { setNotifications, signOut, deleteAccount } = useAccountActions()
+  const { unsaved, flip } = useSwitches()
+  const deleteAccount = useDeleteAccount()
 
   return (
     <Screen isTab title="Settings" fetchedAt={query.dataUpdatedAt}>
@@ -43,8 +46,8 @@ export function SettingsScreen(): ReactElement {
                 key={name}
                 title={title}
                 detail={detail}
-                isOn={notifications[name]}
-                onChange={(isOn) => setNotifications({ [name]: isOn })}
+                isOn={unsaved[name] ?? notifications[name]}
+                onChange={(isOn) => flip({ [name]: isOn })}
               />
             ))}
             <Block>
