@@ -3,7 +3,7 @@ import type { ExpoConfig } from "expo/config"
 const isDev = process.env.APP_VARIANT === "development"
 const appId = `${process.env.APP_ID ?? "example.giftwishlist"}${isDev ? ".dev" : ""}`
 
-// With an https server, its invite links open the installed app.
+// With an https server, its invite and sign-in links open the installed app.
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
 const links = serverUrl?.startsWith("https:") ? new URL(serverUrl) : undefined
 
@@ -34,14 +34,12 @@ const config: ExpoConfig = {
             autoVerify: true,
             category: ["BROWSABLE", "DEFAULT"],
             // Android matches the host and the port apart.
-            data: [
-              {
-                scheme: "https",
-                host: links.hostname,
-                ...(links.port && { port: links.port }),
-                pathPrefix: "/join/",
-              },
-            ],
+            data: ["/join/", "/sign-in"].map((pathPrefix) => ({
+              scheme: "https",
+              host: links.hostname,
+              ...(links.port && { port: links.port }),
+              pathPrefix,
+            })),
           },
         ]
       : undefined,

@@ -45,13 +45,13 @@ if (Platform.OS === "ios") {
     const links = manifest.application[0].activity[0]["intent-filter"]
       .filter((filter) => filter.$?.["android:autoVerify"])
       .flatMap((filter) => filter.data)
-    expect(links.map((link) => link.$)).toEqual([
-      {
+    expect(links.map((link) => link.$)).toEqual(
+      ["/join/", "/sign-in"].map((prefix) => ({
         "android:scheme": "https",
         "android:host": "gifts.example.org",
         "android:port": "8443",
-        "android:pathPrefix": "/join/",
-      },
-    ])
+        "android:pathPrefix": prefix,
+      }))
+    )
   })
 }
