@@ -15,7 +15,6 @@ import {
 import { useTheme } from "react-native-paper"
 import { useArrival } from "@/api/auth/arrival"
 import type { Credentials } from "@/api/auth/session-store"
-import { keepAppShell } from "@/api/device/app-shell"
 import { closeSheet } from "@/api/overlays"
 import type { AppTheme } from "@/constants/theme"
 import { LiveContext, useLiveConnection } from "@/hooks/useLive"
@@ -72,7 +71,6 @@ export function Navigator({ credentials }: NavigatorProps): ReactElement {
   const [initialState] = useState(() =>
     stateForPath(useArrival.getState().path)
   )
-  useEffect(keepAppShell, [])
 
   return (
     <LiveContext value={useLiveConnection(credentials)}>

@@ -1,36 +1,41 @@
 import { useState, type ReactElement } from "react"
-import { FlatList, StyleSheet, type FlatListProps } from "react-native"
-import { ADD_BUTTON_CLEARANCE } from "@/constants/layout"
 import { FadeIn } from "./FadeIn"
 import { Fold } from "./Fold"
+import { RowWindow } from "./RowWindow"
 import { SectionTitle } from "./SectionTitle"
 
-export type ItemSection<Item> = {
-  items: Item[]
+type Section<Item> = {
   title: string
   detail?: string
+  items: Item[]
   /** Its rows show only after a tap on its title. */
   isFolded?: boolean
+  /** Stands in for the rows when there are none. Without it, the section is then left out. */
+  whenEmpty?: ReactElement
 }
 
-type Entry<Item> = Item | { id: string; heading: ReactElement }
+type Entry<Item> = Item | { id: string; element: ReactElement }
 
-type ItemListProps<Item> = Pick<
-  FlatListProps<Item>,
-  "ListHeaderComponent" | "ListEmptyComponent"
-> & {
-  items: Item[]
-  /** After the items. One that is empty is left out. */
-  sections?: ItemSection<Item>[]
+type ItemListProps<Item> = {
+  ListHeaderComponent?: ReactElement
+  ListEmptyComponent?: ReactElement
+  items?: Item[]
+  /** After the items. */
+  sections?: Section<Item>[]
   renderRow(item: Item): ReactElement
 }
 
-/** Draws only the rows near the screen. A row that arrives while it is open fades in. */
+function entryOf(id: string, element?: ReactElement | false): Entry<never>[] {
+  return element ? [{ id, element }] : []
+}
+
+/** Rows under a header and in sections. A row that arrives while it is open fades in. */
 export function ItemList<Item extends { id: string }>({
-  items,
+  ListHeaderComponent,
+  ListEmptyComponent,
+  items = [],
   sections = [],
   renderRow,
-  ...parts
 }: ItemListProps<Item>): ReactElement {
   const [startedWith] = useState(
     () =>
@@ -42,9 +47,10 @@ export function ItemList<Item extends { id: string }>({
   )
   const [opened, setOpened] = useState<Record<string, boolean>>({})
 
-  function entriesOf(section: ItemSection<Item>): Entry<Item>[] {
-    const { items: rows, title, detail, isFolded } = section
-    if (rows.length === 0) return []
+  function entriesOf(section: Section<Item>): Entry<Item>[] {
+    const { items: rows, title, detail, isFolded, whenEmpty } = section
+    const body = rows.length > 0 ? rows : entryOf(`no ${title}`, whenEmpty)
+    if (body.length === 0) return []
     const isOpen = !isFolded || !!opened[title]
     const heading = isFolded ? (
       <Fold
@@ -55,32 +61,24 @@ export function ItemList<Item extends { id: string }>({
     ) : (
       <SectionTitle title={title} detail={detail} />
     )
-    return [{ id: title, heading }, ...(isOpen ? rows : [])]
+    return [...entryOf(title, heading), ...(isOpen ? body : [])]
   }
 
-  function renderEntry({ item }: { item: Entry<Item> }): ReactElement {
-    if ("heading" in item) return item.heading
-    const row = renderRow(item)
-    return startedWith.has(item.id) ? row : <FadeIn>{row}</FadeIn>
+  function render(entry: Entry<Item>): ReactElement {
+    if ("element" in entry) return entry.element
+    const row = renderRow(entry)
+    return startedWith.has(entry.id) ? row : <FadeIn>{row}</FadeIn>
   }
 
   return (
-    <FlatList
-      {...parts}
-      data={[...items, ...sections.flatMap(entriesOf)]}
-      keyExtractor={({ id }) => id}
-      renderItem={renderEntry}
-      initialNumToRender={10}
-      // A row or two at a time, and often, so that no frame of a scroll is long.
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
-      scrollEventThrottle={16}
-      windowSize={4}
-      contentContainerStyle={styles.content}
+    <RowWindow
+      entries={[
+        ...entryOf("header", ListHeaderComponent),
+        ...entryOf("empty", items.length === 0 && ListEmptyComponent),
+        ...items,
+        ...sections.flatMap(entriesOf),
+      ]}
+      render={render}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
-})
