@@ -9,3 +9,9 @@ export const PAGE_ROOTS = [
   "sign-in",
   "signed-in",
 ] as const
+
+/** Pages of the web build with {{blanks}}, which the server fills in for an invite's link. */
+export const INVITE_PAGES = {
+  live: "invite.html",
+  ended: "invite-ended.html",
+} as const

@@ -1,4 +1,10 @@
-import { useEffect, useState, type ElementType, type ReactElement } from "react"
+import {
+  createElement,
+  useEffect,
+  useState,
+  type ElementType,
+  type ReactElement,
+} from "react"
 import { create } from "zustand"
 import { queryClient } from "@/api/cache/query-client"
 import { keepAppShell } from "@/api/device/app-shell"
@@ -41,8 +47,8 @@ export function later<Name extends keyof Screens>(
   standIn: ElementType = Downloading
 ): Screens[Name] {
   function Later(props: object): ReactElement {
-    const Part: ElementType = useScreens((all) => all?.[name]) ?? standIn
-    return <Part {...props} />
+    const screens = useScreens()
+    return createElement(screens ? screens[name] : standIn, props)
   }
   return Later as Screens[Name]
 }

@@ -21,6 +21,8 @@
       name="description"
       content="Share a wish list. Friends reserve gifts, and you see none of it."
     />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/full.png" />
     <title>Gift Wishlist</title>
     <style>
       html,

@@ -3,11 +3,11 @@ import fs from "node:fs/promises"
 import path from "node:path"
 import { promisify } from "node:util"
 import zlib from "node:zlib"
-import { PAGE_ROOTS } from "@wishlist/contract"
+import { INVITE_PAGES, PAGE_ROOTS } from "@wishlist/contract"
 import { generateSW } from "workbox-build"
-
-const FRONTEND = path.join(__dirname, "..")
-const OUTPUT = path.join(FRONTEND, "../dist/web")
+import { writeFirstPages } from "./web/first-page"
+import { brokenImportRules } from "./web/import-rules"
+import { FRONTEND, OUTPUT } from "./web/sources"
 
 function exportApp(): void {
   execFileSync(
@@ -32,13 +32,13 @@ function exportApp(): void {
   )
 }
 
-/** The worker keeps the app's shell. It has no rule for API replies, so it never stores one. */
+/** The worker keeps the app's shell. It has no rule for API replies or an invite's page, so it never stores one. */
 async function writeServiceWorker(): Promise<void> {
   await generateSW({
     globDirectory: OUTPUT,
     globPatterns: ["**/*.{html,js,ttf,png,ico}"],
-    // The fonts' paths hold "node_modules", which Workbox would pass over.
-    globIgnores: [],
+    // By default it would pass over the fonts, whose paths hold "node_modules".
+    globIgnores: [...Object.values(INVITE_PAGES), "icons/*"],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     swDest: path.join(OUTPUT, "sw.js"),
     maximumFileSizeToCacheInBytes: 8e6,
@@ -65,7 +65,10 @@ async function compress(file: string): Promise<void> {
 }
 
 async function buildWeb(): Promise<void> {
+  const faults = await brokenImportRules()
+  if (faults.length > 0) throw new Error(faults.join("\n"))
   exportApp()
+  await writeFirstPages()
   await writeServiceWorker()
   const files = await fs.readdir(OUTPUT, { recursive: true })
   await Promise.all(

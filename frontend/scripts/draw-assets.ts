@@ -51,17 +51,16 @@ async function cutIconFont(): Promise<void> {
   )
 }
 
+const SQUARE = `<rect width="100" height="100" fill="#0A62C7"/>${PARCEL}`
+const ROUNDED = SQUARE.replace("fill", 'rx="23" fill')
+
 void Promise.all([
-  draw(
-    "icon.png",
-    1024,
-    `<rect width="100" height="100" fill="#0A62C7"/>${PARCEL}`
-  ),
-  draw(
-    "logo.png",
-    384,
-    `<rect width="100" height="100" rx="23" fill="#0A62C7"/>${PARCEL}`
-  ),
+  draw("icon.png", 1024, SQUARE),
+  draw("logo.png", 384, ROUNDED),
   draw("adaptive-icon.png", 1024, PARCEL, 22),
+  // For the web app's manifest. A home screen cuts its own shape out of the full one.
+  draw("../public/icons/192.png", 192, ROUNDED),
+  draw("../public/icons/512.png", 512, ROUNDED),
+  draw("../public/icons/full.png", 512, SQUARE),
   cutIconFont(),
 ])

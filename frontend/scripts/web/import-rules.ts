@@ -1,7 +1,6 @@
-import path from "node:path"
 import { build, type Metafile } from "esbuild"
+import { AS_ON_THE_WEB } from "./sources"
 
-const FRONTEND = path.join(__dirname, "../..")
 const ENTRY = "index.ts"
 
 /** A list paints without these. */
@@ -23,13 +22,10 @@ function reach({ inputs }: Metafile, root: string): Map<string, string[]> {
 /** The app's own modules as the web build sees them. Packages are leaves. */
 async function readGraph(): Promise<Metafile> {
   const { metafile } = await build({
-    absWorkingDir: FRONTEND,
+    ...AS_ON_THE_WEB,
     entryPoints: [ENTRY],
-    bundle: true,
-    write: false,
     metafile: true,
     treeShaking: false,
-    resolveExtensions: [".web.tsx", ".web.ts", ".tsx", ".ts"],
     loader: { ".png": "empty", ".ttf": "empty" },
     plugins: [
       {
@@ -44,7 +40,8 @@ async function readGraph(): Promise<Metafile> {
   // An import of types alone is listed too, as external and under its own spelling.
   for (const input of Object.values(metafile.inputs))
     input.imports = input.imports.filter(
-      ({ external, path: name }) => !external || !/^(\.|@(wishlist)?\/)/.test(name)
+      ({ external, path: name }) =>
+        !external || !/^(\.|@(wishlist)?\/)/.test(name)
     )
   return metafile
 }
