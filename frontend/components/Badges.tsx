@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import Animated, { FadeIn, ReduceMotion } from "react-native-reanimated"
 import type { Badge } from "@/utils/giftState"
+import { FadeIn } from "./FadeIn"
 import { Pill } from "./Pill"
 
 type BadgesProps = { badges: Badge[] }
-
-const FADE_IN = FadeIn.duration(260).reduceMotion(ReduceMotion.System)
 
 /** A badge that appears while its row is on screen fades in. Those it started with do not. */
 export function Badges({ badges }: BadgesProps): ReactElement[] {
@@ -16,9 +14,9 @@ export function Badges({ badges }: BadgesProps): ReactElement[] {
 
   return badges.map((badge) =>
     seen.hasChanged ? (
-      <Animated.View key={badge.label} entering={FADE_IN} style={styles.badge}>
+      <FadeIn key={badge.label} style={styles.badge}>
         <Pill {...badge} />
-      </Animated.View>
+      </FadeIn>
     ) : (
       <Pill key={badge.label} {...badge} />
     )

@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query"
 import type { ErrorReply } from "@wishlist/contract"
 import { create, isAxiosError, type AxiosRequestConfig } from "axios"
-import { endSession } from "@/api/auth/session"
+import { endSession, loseSession } from "@/api/auth/session"
 import { currentToken } from "@/api/auth/session-store"
 import { SERVER_URL } from "@/api/device/server-url"
 import { ApiError, hasCode } from "./api-error"
@@ -43,7 +43,11 @@ async function send<T>(config: AxiosRequestConfig): Promise<T> {
   const isWrite = !!token && config.method !== "get"
   if (isWrite && !onlineManager.isOnline()) throw ApiError.of("offline")
 
-  const doubt = setTimeout(probeServer, PATIENCE_MS)
+  // A photo is slow, and may leave a probe no room on the line.
+  const doubt =
+    config.timeout === UPLOAD_TIMEOUT_MS
+      ? undefined
+      : setTimeout(probeServer, PATIENCE_MS)
   const outcome = await http
     .request<T>({
       ...config,
@@ -56,7 +60,7 @@ async function send<T>(config: AxiosRequestConfig): Promise<T> {
 
   if (hasCode(outcome, "timeout")) probeServer()
   else reportReachable(!hasCode(outcome, "unreachable", "unavailable"))
-  if (token && hasCode(outcome, "signed_out")) await endSession()
+  if (token && hasCode(outcome, "signed_out")) await loseSession()
 
   const isDeletion = config.method === "delete"
   if (isWrite && hasCode(outcome, "timeout", "unreachable")) {

@@ -1,14 +1,15 @@
 import { onlineManager } from "@tanstack/react-query"
-import axios from "axios"
+import axios, { type AxiosError } from "axios"
 import { addNetworkStateListener } from "expo-network"
 import { AppState } from "react-native"
 import { SERVER_URL } from "@/api/device/server-url"
 
-const PROBE_TIMEOUT_MS = 5000
+const PROBE_TIMEOUT_MS = 4000
 const LONGEST_WAIT_MS = 10_000
 
 let nextProbe: ReturnType<typeof setTimeout> | undefined
 let failures = 0
+let answerCount = 0
 
 /** Doubles with each failure, with jitter so that clients do not return in step. */
 export function backoff(failures: number): number {
@@ -20,15 +21,20 @@ export function backoff(failures: number): number {
 /** Online means that the server answers, which a connected network does not promise. */
 export function reportReachable(isReachable: boolean): void {
   clearTimeout(nextProbe)
+  if (isReachable) answerCount++
   failures = isReachable ? 0 : failures + 1
   if (!isReachable) nextProbe = setTimeout(probeServer, backoff(failures))
   onlineManager.setOnline(isReachable)
 }
 
 export function probeServer(): void {
+  const before = answerCount
   axios.get(`${SERVER_URL}/healthz`, { timeout: PROBE_TIMEOUT_MS }).then(
     () => reportReachable(true),
-    () => reportReachable(false)
+    // An answer that came meanwhile shows a slow line, not a dead one.
+    (error: AxiosError) =>
+      (error.code !== "ECONNABORTED" || answerCount === before) &&
+      reportReachable(false)
   )
 }
 
