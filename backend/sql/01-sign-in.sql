@@ -33,10 +33,19 @@ begin
   return case when become(profile) then profile end;
 end $$;
 
-create function profile_for_email(address text) returns uuid language sql as $$
+-- Without may_sign_up, only a server's first account can be made.
+create function profile_for_email(address text, may_sign_up boolean) returns uuid
+language plpgsql as $$
+begin
+  if not may_sign_up and not exists (select from profiles where email = address) then
+    perform pg_advisory_xact_lock(hashtextextended('first account', 0));
+    if exists (select from profiles where email <> address) then
+      perform refuse('sign_up_closed');
+    end if;
+  end if;
   insert into profiles (email) values (address) on conflict (email) do nothing;
-  select id from profiles where email = address;
-$$;
+  return (select id from profiles where email = address);
+end $$;
 
 create function open_session(profile uuid, the_hash text) returns void language sql as $$
   insert into sessions (profile_id, token_hash, expires_at)
@@ -46,14 +55,14 @@ $$;
 create function hash_of(secret text) returns text stable
 return encode(sha256(convert_to(secret, 'utf8')), 'hex');
 
-create function store_sign_in_code(address text, the_hash text) returns void
+create function store_sign_in_mail(address text, the_code text, the_link text) returns void
 language sql security definer set search_path from current as $$
-  insert into sign_in_codes (email_hash, code_hash) values (hash_of(address), the_hash);
+  insert into sign_in_codes (email_hash, code_hash, link_hash) values (hash_of(address), the_code, the_link);
 $$;
 
 -- A guess counts against every live code of the address. A wrong one returns
 -- false, since an error would roll the count back.
-create function redeem_sign_in_code(address text, guess_hash text, token_hash text)
+create function redeem_sign_in_code(address text, guess_hash text, token_hash text, may_sign_up boolean)
 returns boolean language plpgsql security definer set search_path from current as $$
 declare
   matched uuid;
@@ -68,8 +77,20 @@ begin
     return false;
   end if;
   delete from sign_in_codes where id = matched;
-  perform open_session(profile_for_email(address), token_hash);
+  perform open_session(profile_for_email(address, may_sign_up), token_hash);
   return true;
+end $$;
+
+-- Too long to guess, so no wrong guess ends it, and a stranger cannot.
+create function redeem_sign_in_link(address text, the_link text, token_hash text, may_sign_up boolean)
+returns void language plpgsql security definer set search_path from current as $$
+begin
+  delete from sign_in_codes
+  where email_hash = hash_of(address) and link_hash = the_link and expires_at > now();
+  if not found then
+    perform refuse('link_invalid');
+  end if;
+  perform open_session(profile_for_email(address, may_sign_up), token_hash);
 end $$;
 
 create function store_nonce(the_hash text) returns void
@@ -79,7 +100,8 @@ $$;
 
 -- verified_email is null unless the provider vouches for the address.
 create function redeem_identity(
-  the_nonce text, the_issuer text, the_subject text, verified_email text, token_hash text
+  the_nonce text, the_issuer text, the_subject text, verified_email text, token_hash text,
+  may_sign_up boolean
 ) returns void language plpgsql security definer set search_path from current as $$
 declare
   profile uuid;
@@ -93,7 +115,7 @@ begin
     if verified_email is null then
       perform refuse('email_unverified');
     end if;
-    profile := profile_for_email(verified_email);
+    profile := profile_for_email(verified_email, may_sign_up);
     insert into identities values (the_issuer, the_subject, profile) on conflict do nothing;
   end if;
   perform open_session(profile, token_hash);
@@ -117,5 +139,5 @@ language sql security definer set search_path from current as $$
   delete from throttles where expires_at < now();
 $$;
 
-grant execute on function session_profile, act_as, store_sign_in_code, redeem_sign_in_code,
-  store_nonce, redeem_identity, count_try, sweep_expired to wishlist_session;
+grant execute on function session_profile, act_as, store_sign_in_mail, redeem_sign_in_code,
+  redeem_sign_in_link, store_nonce, redeem_identity, count_try, sweep_expired to wishlist_session;

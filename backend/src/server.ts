@@ -2,6 +2,7 @@ import type { AddressInfo } from "node:net"
 import type { FastifyInstance } from "fastify"
 import type { Logger } from "pino"
 import type { Announcement } from "./application/live"
+import { mailUnreadNotices } from "./application/notice-mail"
 import type { IdentityProvider, SendMail, Services } from "./application/ports"
 import { SetupError } from "./domain/setup-error"
 import { createDatabase } from "./infrastructure/database/database"
@@ -9,14 +10,13 @@ import type { Engine } from "./infrastructure/database/engine"
 import { migrate } from "./infrastructure/database/migrate"
 import { openEngine } from "./infrastructure/database/open"
 import { jsonLogger } from "./infrastructure/logger"
-import { printMail, smtpMailer } from "./infrastructure/mail"
+import { openMailer } from "./infrastructure/mail"
+import { repeatChores } from "./infrastructure/chores"
 import { buildApp } from "./interface/app"
 import { SOCIAL_CALLBACK_PATH } from "./interface/routes/sign-in"
 import { Hub } from "./interface/socket/hub"
 import { WEB_DIR } from "./paths"
 import type { Settings } from "./settings"
-
-const SWEEP_EVERY_MS = 10 * 60 * 1000
 
 export type Server = {
   /** Where it listens. `services.publicUrl` is where people open it. */
@@ -25,6 +25,8 @@ export type Server = {
   engine: Engine
   hub: Hub
   services: Services
+  /** One round of what a timer does: mails who is due, and returns how many. */
+  mailNotices(): Promise<number>
   close(): Promise<void>
 }
 
@@ -32,12 +34,13 @@ export type Overrides = { sendMail?: SendMail; log?: Logger; webDir?: string }
 
 async function identityProviders(
   settings: Settings,
-  redirectUri: () => string
+  redirectUri: () => string,
+  log: Logger
 ): Promise<IdentityProvider[]> {
   if (settings.providers.length === 0) return []
   const { openIdProvider } = await import("./infrastructure/openid")
   return settings.providers.map((provider) =>
-    openIdProvider(provider, redirectUri)
+    openIdProvider(provider, redirectUri, log)
   )
 }
 
@@ -56,21 +59,21 @@ async function serve(
 ): Promise<Server> {
   await migrate(engine.pool)
   const database = createDatabase(engine.pool)
-  const { smtp } = settings
+  const mailer = await openMailer(settings.smtp, log)
   const services: Services = {
     database,
-    sendMail:
-      overrides.sendMail ??
-      (smtp ? await smtpMailer(smtp.url, smtp.from, log) : printMail),
+    sendMail: overrides.sendMail ?? mailer.send,
     // Loaded with the first upload, to keep its libraries out of an idle server's memory.
     prepareImage: async (upload) =>
       (await import("./infrastructure/images")).prepareImage(upload),
     providers: await identityProviders(
       settings,
-      () => services.publicUrl + SOCIAL_CALLBACK_PATH
+      () => services.publicUrl + SOCIAL_CALLBACK_PATH,
+      log
     ),
     publicUrl: "",
     rateLimitScale: settings.rateLimitScale,
+    signUp: settings.signUp,
   }
 
   const hub = new Hub(database, log)
@@ -96,19 +99,21 @@ async function serve(
   const url = localUrl(app)
   services.publicUrl = settings.publicUrl ?? url
 
-  const sweeper = setInterval(() => {
-    database
-      .call("sweep_expired")
-      .catch((err) => log.warn({ err }, "sweep failed"))
-  }, SWEEP_EVERY_MS)
+  const stopChores = repeatChores(log, {
+    sweep: () => database.call("sweep_expired"),
+    // A terminal is no mailbox.
+    ...(settings.smtp && { mail: (stop) => mailUnreadNotices(services, stop) }),
+  })
+  const mailNotices = (): Promise<number> => mailUnreadNotices(services)
 
   async function close(): Promise<void> {
-    clearInterval(sweeper)
+    mailer.close()
+    await stopChores()
     hub.restartAll()
     await app.close()
     await engine.close()
   }
-  return { url, app, engine, hub, services, close }
+  return { url, app, engine, hub, services, mailNotices, close }
 }
 
 export async function startServer(

@@ -4,13 +4,15 @@ import { z } from "zod"
 import { SetupError } from "./domain/setup-error"
 import type { Storage } from "./infrastructure/database/open"
 import type { ProviderSettings } from "./infrastructure/openid"
+import type { SmtpSettings } from "./infrastructure/smtp-mail"
 
 export type Settings = {
   port: number
   host: string
   publicUrl?: string
   storage: Storage
-  smtp?: { url: string; from: string }
+  smtp?: SmtpSettings
+  signUp: "open" | "invite"
   providers: ProviderSettings[]
   trustProxy: string | false
   rateLimitScale: number
@@ -86,6 +88,12 @@ const environmentSchema = z.object({
     .includes("@")
     .optional()
     .describe("the sender's e-mail address, needed with SMTP_URL"),
+  SIGN_UP: z
+    .enum(["open", "invite"])
+    .default("open")
+    .describe(
+      "open (the default), or invite: all but the first account need one"
+    ),
   OIDC_PROVIDERS: z
     .string()
     .transform(parseJson)
@@ -162,6 +170,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     smtp: env.SMTP_URL
       ? { url: env.SMTP_URL, from: env.MAIL_FROM! }
       : undefined,
+    signUp: env.SIGN_UP,
     providers: env.OIDC_PROVIDERS,
     trustProxy: env.TRUST_PROXY ?? false,
     rateLimitScale: env.RATE_LIMIT_SCALE,

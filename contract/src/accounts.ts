@@ -53,6 +53,8 @@ export const notificationSettingsSchema = z.object({
   conversations: z.boolean(),
   /** Draws, resets and nudges. */
   exchanges: z.boolean(),
+  /** An e-mail, at most one a day, about entries that stay unread. */
+  mail: z.boolean(),
 })
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>
 

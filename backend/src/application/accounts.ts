@@ -1,22 +1,30 @@
 import type { Profile, ProfileChange } from "@wishlist/contract"
+import { shownAddress } from "../domain/email-address"
+import { Refusal } from "../domain/refusal"
 import { hashSecret } from "../domain/secrets"
 import type { Caller, Tables } from "./ports"
+
+/** The account or the session went away after the token had been checked. */
+function signedOut(): Refusal {
+  return new Refusal("signed_out")
+}
 
 async function readProfile(tables: Tables, me: string): Promise<Profile> {
   const row = await tables
     .selectFrom("profiles")
     .selectAll()
     .where("id", "=", me)
-    .executeTakeFirstOrThrow()
+    .executeTakeFirstOrThrow(signedOut)
   return {
     id: row.id,
     displayName: row.displayName,
     needsName: row.needsName,
-    email: row.email,
+    email: shownAddress(row.email),
     notifications: {
       gifts: row.notifyGifts,
       conversations: row.notifyConversations,
       exchanges: row.notifyExchanges,
+      mail: row.notifyMail,
     },
   }
 }
@@ -38,6 +46,7 @@ export function changeProfile(
         notifyGifts: notifications?.gifts,
         notifyConversations: notifications?.conversations,
         notifyExchanges: notifications?.exchanges,
+        notifyMail: notifications?.mail,
       }))
       .where("id", "=", me)
       .execute()
@@ -58,7 +67,7 @@ export function identifySession(
       .selectFrom("sessions")
       .select(["id", "profileId"])
       .where("tokenHash", "=", hashSecret(token))
-      .executeTakeFirstOrThrow()
+      .executeTakeFirstOrThrow(signedOut)
   )
 }
 

@@ -23,7 +23,13 @@ export type Database = {
   call: Call
 }
 
-export type Mail = { to: string; subject: string; text: string }
+export type Mail = {
+  to: string
+  subject: string
+  text: string
+  /** On a mail that its reader did not ask for. A POST there stops such mail. */
+  unsubscribeUrl?: string
+}
 export type SendMail = (mail: Mail) => Promise<void>
 
 export type StoredImage = { image: Buffer; thumbnail: Buffer }
@@ -48,4 +54,5 @@ export type Services = {
   providers: IdentityProvider[]
   publicUrl: string
   rateLimitScale: number
+  signUp: "open" | "invite"
 }

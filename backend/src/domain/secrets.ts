@@ -16,6 +16,11 @@ export function newSignInCode(): string {
   return randomText("0123456789", 6)
 }
 
+/** 150 bits, in letters only, so that no mail app breaks the link or offers a part of it as the code. */
+export function newLinkSecret(): string {
+  return randomText("abcdefghijklmnopqrstuvwxyz", 32)
+}
+
 export function newToken(): string {
   return randomBytes(32).toString("base64url")
 }

@@ -1,38 +1,33 @@
 import type { Logger } from "pino"
 import type { SendMail } from "../application/ports"
 import { Refusal } from "../domain/refusal"
+import type { SmtpSettings } from "./smtp-mail"
 
-// Below the app's 15 s, so that the person reads the real reason.
-const TIMEOUT_MS = 10_000
+export type Mailer = { send: SendMail; close(): void }
 
-export const printMail: SendMail = async ({ to, subject, text }) => {
+const printMail: SendMail = async ({ to, subject, text }) => {
   process.stdout.write(`\n--- Mail to ${to}: ${subject}\n${text}---\n`)
 }
 
-export async function smtpMailer(
-  url: string,
-  from: string,
+/** Without a mail server, mail is printed. */
+export async function openMailer(
+  smtp: SmtpSettings | undefined,
   log: Logger
-): Promise<SendMail> {
-  const { createTransport } = await import("nodemailer")
-  const transport = createTransport({
-    url,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  })
-  return async ({ to, ...content }) => {
-    try {
-      await transport.sendMail({
-        ...content,
-        from,
-        to: { name: "", address: to },
-      })
-    } catch (error) {
-      // The error's message may quote the address.
-      const { code, responseCode, command } = error as Record<string, unknown>
-      log.error({ code, responseCode, command }, "mail could not be sent")
-      throw new Refusal("mail_failed")
-    }
+): Promise<Mailer> {
+  if (!smtp) return { send: printMail, close() {} }
+  const { send, close } = (await import("./smtp-mail")).smtpMailer(smtp)
+  return {
+    close,
+    send: (mail) =>
+      send(mail).catch((error: Record<string, unknown>) => {
+        if (error instanceof Refusal) throw error
+        // The error's message may quote the address.
+        const { code, responseCode, command } = error
+        log.error(
+          { code, responseCode, command },
+          "mail could not be sent; the check command says why"
+        )
+        throw new Refusal("mail_failed")
+      }),
   }
 }

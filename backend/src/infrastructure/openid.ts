@@ -6,7 +6,10 @@ import {
   type JWTPayload,
   type JWTVerifyGetKey,
 } from "jose"
+import type { Logger } from "pino"
 import type { IdentityProvider } from "../application/ports"
+import { storedAddress } from "../domain/email-address"
+import { oauthReason, reasonOf } from "../domain/reason"
 import { Refusal } from "../domain/refusal"
 
 export type ProviderSettings = {
@@ -28,31 +31,23 @@ type Discovery = {
 
 const TIMEOUT_MS = 8000
 
-async function fetchJson<T>(
-  url: string,
-  body?: URLSearchParams
-): Promise<Partial<T>> {
-  try {
-    const response = await fetch(url, {
-      method: body ? "POST" : "GET",
-      body,
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    })
-    return (await response.json()) as T
-  } catch {
-    throw new Refusal("provider_unreachable")
-  }
-}
+/** The body of a refusal, as OAuth words it. */
+type OAuthError = { error: string; error_description: string }
 
 function verifiedEmail({ email, email_verified }: JWTPayload): string | null {
   // Apple sends the flag as a boolean or as a string.
   if (String(email_verified) !== "true") return null
-  return emailSchema.safeParse(email).data ?? null
+  const address = emailSchema.safeParse(email).data
+  // The provider vouches for this mailbox, and not for one that tidying would make of it.
+  const isSameMailbox =
+    address === `${email}`.replace(/[A-Z]/g, (letter) => letter.toLowerCase())
+  return (isSameMailbox && storedAddress(address)) || null
 }
 
 export function openIdProvider(
   settings: ProviderSettings,
-  redirectUri: () => string
+  redirectUri: () => string,
+  log: Logger
 ): IdentityProvider {
   const {
     id,
@@ -64,13 +59,46 @@ export function openIdProvider(
   } = settings
   let discovered: (Discovery & { keys: JWTVerifyGetKey }) | undefined
 
+  /** The person reads a fixed sentence, so only the log tells the operator what to mend. */
+  function failure(
+    code: "provider_refused" | "provider_unreachable",
+    reason: string
+  ): Refusal {
+    log.warn({ provider: id, reason }, "social login failed")
+    return new Refusal(code)
+  }
+
+  async function fetchJson<T>(
+    url: string,
+    body?: URLSearchParams
+  ): Promise<Partial<T>> {
+    try {
+      const response = await fetch(url, {
+        method: body ? "POST" : "GET",
+        body,
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      })
+      // The parser's own error would quote the body, which may hold a token.
+      const json = await response.json().catch(() => null)
+      if (!json) throw new Error(`status ${response.status}, and no JSON`)
+      return json
+    } catch (error) {
+      throw failure("provider_unreachable", `${url}: ${reasonOf(error)}`)
+    }
+  }
+
   // Not at start, so that a provider that is down stops only its own button.
   async function discover(): Promise<NonNullable<typeof discovered>> {
     if (discovered) return discovered
     const document = await fetchJson<Discovery>(
       `${issuer.replace(/\/$/, "")}/.well-known/openid-configuration`
     )
-    if (document.issuer !== issuer) throw new Refusal("provider_unreachable")
+    if (document.issuer !== issuer) {
+      throw failure(
+        "provider_unreachable",
+        `its discovery document names the issuer ${document.issuer}`
+      )
+    }
     const keys = createRemoteJWKSet(new URL(document.jwks_uri!))
     return (discovered = { ...(document as Discovery), keys })
   }
@@ -91,8 +119,9 @@ export function openIdProvider(
       const isBadToken =
         error instanceof errors.JOSEError &&
         !(error instanceof errors.JWKSTimeout)
-      throw new Refusal(
-        isBadToken ? "provider_refused" : "provider_unreachable"
+      throw failure(
+        isBadToken ? "provider_refused" : "provider_unreachable",
+        reasonOf(error)
       )
     }
   }
@@ -112,7 +141,7 @@ export function openIdProvider(
     },
 
     async exchangeCode({ code, codeVerifier }) {
-      const tokens = await fetchJson<{ id_token: string }>(
+      const tokens = await fetchJson<{ id_token: string } & OAuthError>(
         (await discover()).token_endpoint,
         new URLSearchParams({
           grant_type: "authorization_code",
@@ -123,15 +152,16 @@ export function openIdProvider(
           ...(clientSecret && { client_secret: clientSecret }),
         })
       )
-      if (!tokens.id_token) throw new Refusal("provider_refused")
-      return tokens.id_token
+      if (tokens.id_token) return tokens.id_token
+      const { error = "no ID token", error_description } = tokens
+      throw failure("provider_refused", oauthReason(error, error_description))
     },
 
     async verify(idToken, nonceHash) {
       const claims = await readClaims(idToken)
       const isForUs = (claims.azp ?? clientId) === clientId
       if (!isForUs || claims.nonce !== nonceHash)
-        throw new Refusal("provider_refused")
+        throw failure("provider_refused", "the ID token is for another sign-in")
       return {
         issuer,
         subject: claims.sub!,

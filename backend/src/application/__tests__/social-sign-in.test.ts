@@ -1,4 +1,5 @@
 import { generateKeyPair, UnsecuredJWT } from "jose"
+import { pino } from "pino"
 import { afterAll, beforeAll, expect, test } from "vitest"
 import { clientFor, signUp } from "../../__tests__/support/client"
 import { freePort } from "../../__tests__/support/cluster"
@@ -6,6 +7,11 @@ import { startProvider } from "../../__tests__/support/provider"
 import { startTestServer } from "../../__tests__/support/server"
 
 let provider, server, visitor
+const warnings = []
+const log = pino(
+  { level: "warn" },
+  { write: (line) => warnings.push(JSON.parse(line)) }
+)
 
 beforeAll(async () => {
   const port = await freePort()
@@ -16,6 +22,7 @@ beforeAll(async () => {
     issuer: `${provider.settings.issuer}/gone`,
   }
   server = await startTestServer({
+    log,
     env: {
       PORT: `${port}`,
       OIDC_PROVIDERS: JSON.stringify([provider.settings, down]),
@@ -50,6 +57,10 @@ test("providers are listed without their settings", async () => {
   expect(await visitor.outcome("POST", "/auth/social/down/start")).toBe(
     "503 provider_unreachable"
   )
+  expect(warnings.at(-1)).toMatchObject({
+    provider: "down",
+    reason: expect.stringContaining("404"),
+  })
 })
 
 test("a verified address joins its account, and the identity then follows the person", async () => {
@@ -122,11 +133,20 @@ test.each([
   expect([status, body.code]).toEqual([401, "provider_refused"])
 })
 
-test("a made-up code is refused", async () => {
+test("a mailbox that only looks like a member's does not open their account", async () => {
+  await signUp(server, "Kate", "kate@example.org")
+  for (const email of ["\u212aate@example.org", "ｋate@example.org"]) {
+    const { body } = await verify(await proof({ sub: email, email }))
+    expect(body.code).toBe("email_unverified")
+  }
+})
+
+test("a made-up code is refused, and the provider's reason is logged", async () => {
   const body = { code: "made-up", codeVerifier: "x".repeat(43) }
   expect(await visitor.outcome("POST", "/auth/social/local/token", body)).toBe(
     "401 provider_refused"
   )
+  expect(warnings.at(-1).reason).toBe("invalid_grant: grant request is invalid")
 })
 
 test("the callback passes the answer to the app, and nowhere else", async () => {
@@ -143,8 +163,9 @@ test("the callback passes the answer to the app, and nowhere else", async () => 
   ])
   const refused = await visitor.send(
     "GET",
-    "/auth/social/callback?state=web.1&error=access_denied"
+    "/auth/social/callback?state=web.1&error=access_denied&error_description=Not+listed"
   )
+  expect(warnings.at(-1).reason).toBe("access_denied: Not listed")
   expect(refused.headers.location).toBe(
     "/signed-in?state=web.1&error=access_denied"
   )

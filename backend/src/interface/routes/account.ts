@@ -13,6 +13,7 @@ import {
   signOut,
 } from "../../application/accounts"
 import { markRead, readInbox } from "../../application/notifications"
+import { mailRoutes } from "./mail"
 import { route, type Route } from "../route"
 
 // A browser's cache may hold the photos of suggestions.
@@ -54,6 +55,7 @@ export const accountRoutes: Route[] = [
       clearBrowserCache(reply)
     },
   }),
+  ...mailRoutes,
   route({
     method: "GET",
     url: "/notifications",

@@ -3,6 +3,7 @@ import {
   codeRequestSchema,
   providerSchema,
   sessionSchema,
+  signInLinkSchema,
   SOCIAL_RETURN_URLS,
   socialCodeSchema,
   socialProofSchema,
@@ -11,13 +12,13 @@ import {
 } from "@wishlist/contract"
 import type { FastifyReply } from "fastify"
 import { z } from "zod"
+import { redeemCode, redeemLink, requestCode } from "../../application/sign-in"
 import {
   fetchIdToken,
-  redeemCode,
   redeemIdToken,
-  requestCode,
   startSocialSignIn,
-} from "../../application/sign-in"
+} from "../../application/social-sign-in"
+import { oauthReason } from "../../domain/reason"
 import { route, type Route } from "../route"
 
 export const SOCIAL_CALLBACK_PATH = "/auth/social/callback"
@@ -30,13 +31,18 @@ const callbackSchema = z.object({
     .regex(new RegExp(`^(${Object.keys(SOCIAL_RETURN_URLS).join("|")})\\.`)),
   code: z.string().optional(),
   error: z.string().optional(),
+  error_description: z.string().optional(),
 })
 
 // Google and Apple only return to an https address, so it passes the answer on to the app.
 async function returnToApp(
   reply: FastifyReply,
-  answer: z.infer<typeof callbackSchema>
+  { error_description, ...answer }: z.infer<typeof callbackSchema>
 ): Promise<void> {
+  if (answer.error) {
+    const reason = oauthReason(answer.error, error_description)
+    reply.log.warn({ reason }, "social login failed")
+  }
   const platform = answer.state.split(".")[0] as keyof typeof SOCIAL_RETURN_URLS
   reply.header(
     "location",
@@ -48,11 +54,11 @@ export const signInRoutes: Route[] = [
   route({
     method: "POST",
     url: "/auth/email/request",
-    summary: "Mail a six-digit sign-in code",
+    summary: "Mail a six-digit sign-in code and a sign-in link",
     isOpen: true,
     body: codeRequestSchema,
     handle: ({ services, client, body }) =>
-      requestCode(services, client, body.email),
+      requestCode(services, client, body.email, body.invite),
   }),
   route({
     method: "POST",
@@ -62,6 +68,15 @@ export const signInRoutes: Route[] = [
     body: codeAnswerSchema,
     reply: sessionSchema,
     handle: ({ services, client, body }) => redeemCode(services, client, body),
+  }),
+  route({
+    method: "POST",
+    url: "/auth/email/link",
+    summary: "Trade what a sign-in link holds for a session",
+    isOpen: true,
+    body: signInLinkSchema,
+    reply: sessionSchema,
+    handle: ({ services, client, body }) => redeemLink(services, client, body),
   }),
   route({
     method: "GET",
