@@ -86,8 +86,8 @@ type Call<M extends Method> = <R extends RouteOf<M>>(
 ) => Promise<Reply<M, R>>
 
 function callWith<M extends Method>(method: M): Call<M> {
-  return (route, ...input) => {
-    const { path = {}, query, body, key } = (input[0] ?? {}) as Input
+  function call(route: string, input: Input = {}): Promise<unknown> {
+    const { path = {}, query, body, key } = input
     const isUpload = body instanceof ArrayBuffer
     return send({
       method,
@@ -103,6 +103,7 @@ function callWith<M extends Method>(method: M): Call<M> {
       },
     })
   }
+  return call as unknown as Call<M>
 }
 
 /** The server's routes, typed from its OpenAPI document. Offline, a write is refused, not queued. */
