@@ -70,18 +70,27 @@ export type Routines = {
     rosterName: Maybe<string>
   ): string
   preview_invite(theCode: Maybe<string>): JsonOf<"preview_invite">
+  record_mail(profile: Maybe<string>, entryIds: Maybe<string[]>): void
   redeem_identity(
     theNonce: Maybe<string>,
     theIssuer: Maybe<string>,
     theSubject: Maybe<string>,
     verifiedEmail: Maybe<string>,
-    tokenHash: Maybe<string>
+    tokenHash: Maybe<string>,
+    maySignUp: Maybe<boolean>
   ): void
   redeem_sign_in_code(
     address: Maybe<string>,
     guessHash: Maybe<string>,
-    tokenHash: Maybe<string>
+    tokenHash: Maybe<string>,
+    maySignUp: Maybe<boolean>
   ): boolean
+  redeem_sign_in_link(
+    address: Maybe<string>,
+    theLink: Maybe<string>,
+    tokenHash: Maybe<string>,
+    maySignUp: Maybe<boolean>
+  ): void
   refuse(code: Maybe<string>): void
   release_claim(claimId: Maybe<string>): void
   remove_exchange_member(exchange: Maybe<string>, member: Maybe<string>): void
@@ -98,8 +107,17 @@ export type Routines = {
     givers: Maybe<string[]>,
     receivers: Maybe<string[]>
   ): void
+  stop_mail(token: Maybe<string>): boolean
   store_nonce(theHash: Maybe<string>): void
-  store_sign_in_code(address: Maybe<string>, theHash: Maybe<string>): void
+  store_sign_in_mail(
+    address: Maybe<string>,
+    theCode: Maybe<string>,
+    theLink: Maybe<string>
+  ): void
   sweep_expired(): void
+  take_mail_turns(
+    afterProfile: Maybe<string>,
+    atMost: Maybe<number>
+  ): JsonOf<"take_mail_turns">
   topic_scope(kind: Maybe<string>, subject: Maybe<string>): string
 }

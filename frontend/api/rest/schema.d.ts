@@ -10,7 +10,7 @@ export interface paths {
     }
     get?: never
     put?: never
-    /** Mail a six-digit sign-in code */
+    /** Mail a six-digit sign-in code and a sign-in link */
     post: {
       parameters: {
         query?: never
@@ -68,6 +68,55 @@ export interface paths {
       requestBody: {
         content: {
           "application/json": components["schemas"]["CodeAnswerInput"]
+        }
+      }
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Session"]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/auth/email/link": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    get?: never
+    put?: never
+    /** Trade what a sign-in link holds for a session */
+    post: {
+      parameters: {
+        query?: never
+        header?: never
+        path?: never
+        cookie?: never
+      }
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["SignInLinkInput"]
         }
       }
       responses: {
@@ -203,6 +252,7 @@ export interface paths {
           state: string
           code?: string
           error?: string
+          error_description?: string
         }
         header?: never
         path?: never
@@ -243,6 +293,7 @@ export interface paths {
             state: string
             code?: string
             error?: string
+            error_description?: string
           }
         }
       }
@@ -516,6 +567,84 @@ export interface paths {
         }
       }
     }
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/mail/stop/{token}": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    /** Show the button that stops e-mail about unread notices */
+    get: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          token: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": string
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    put?: never
+    /** Stop e-mail about unread notices */
+    post: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          token: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": string
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    delete?: never
     options?: never
     head?: never
     patch?: never
@@ -2840,6 +2969,7 @@ export interface components {
       gifts: boolean
       conversations: boolean
       exchanges: boolean
+      mail: boolean
     }
     OrderInput: {
       itemIds: string[]
@@ -2912,6 +3042,7 @@ export interface components {
         gifts?: boolean
         conversations?: boolean
         exchanges?: boolean
+        mail?: boolean
       }
     }
     ProfileInput: {
@@ -3301,6 +3432,7 @@ export interface components {
       gifts: boolean
       conversations: boolean
       exchanges: boolean
+      mail: boolean
     }
     Order: {
       itemIds: string[]
@@ -3373,6 +3505,7 @@ export interface components {
         gifts?: boolean
         conversations?: boolean
         exchanges?: boolean
+        mail?: boolean
       }
     }
     Profile: {
