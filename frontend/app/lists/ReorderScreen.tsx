@@ -1,12 +1,17 @@
 import type { ListDetail } from "@wishlist/contract"
-import type { ReactElement } from "react"
+import { lazy, Suspense, type ReactElement } from "react"
 import { Button } from "@/components/Button"
 import { Loaded } from "@/components/Loaded"
+import { Spinner } from "@/components/Spinner"
 import { StackScreen } from "@/components/StackScreen"
 import { useKnownList } from "@/hooks/useLists"
 import { useReorder } from "@/hooks/useReorder"
 import type { ScreenFor } from "../routes"
-import { SortableWishes } from "./SortableWishes"
+
+// Dragging takes 200 kB of script that nothing else needs.
+const SortableWishes = lazy(async () => ({
+  default: (await import("./SortableWishes")).SortableWishes,
+}))
 
 function Wishes({ list }: { list: ListDetail }): ReactElement {
   return <SortableWishes items={list.items} onMove={useReorder(list).move} />
@@ -25,7 +30,9 @@ export function ReorderScreen({
       fetchedAt={query.dataUpdatedAt}
       actions={<Button label="Done" look="plain" onPress={navigation.goBack} />}
     >
-      <Loaded query={query}>{(list) => <Wishes list={list} />}</Loaded>
+      <Suspense fallback={<Spinner />}>
+        <Loaded query={query}>{(list) => <Wishes list={list} />}</Loaded>
+      </Suspense>
     </StackScreen>
   )
 }
