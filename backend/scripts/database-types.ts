@@ -14,7 +14,7 @@ const SCALARS: Record<string, string> = {
   bytea: "Buffer",
   integer: "number",
   json: "unknown",
-  jsonb: "unknown",
+  numeric: "number",
   void: "void",
 }
 

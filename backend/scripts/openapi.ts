@@ -9,7 +9,7 @@ import {
 } from "fastify-type-provider-zod"
 import { z } from "zod"
 import manifest from "../../package.json"
-import { statusesOf, type Route } from "../src/interface/route"
+import { keyHeaderSchema, statusesOf, type Route } from "../src/interface/route"
 import { ROUTES } from "../src/interface/routes"
 
 const MEDIA_TYPES = {
@@ -44,6 +44,7 @@ function describe(route: Route): FastifySchema {
     produces: route.produces && [route.produces],
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: inline(route.query) }),
+    ...(route.takesKey && { headers: keyHeaderSchema }),
     ...(body && { body }),
     response: {
       ...Object.fromEntries(statusesOf(route).map((status) => [status, reply])),

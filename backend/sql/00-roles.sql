@@ -29,16 +29,18 @@ create function become(profile uuid) returns boolean
 return set_config('wishlist.caller', profile::text, true) is not null
   and set_config('role', 'wishlist_caller', true) is not null;
 
--- Ends the request with one of the API's error codes.
-create function refuse(code text) returns void language plpgsql as $$
+-- Ends the request with one of the API's error codes, in its usual words or in these.
+create function refuse(code text, words text default '') returns void language plpgsql as $$
 begin
-  raise exception using errcode = 'WL000', message = code;
+  raise exception using errcode = 'WL000', message = code, detail = words;
 end $$;
 
--- Held by whatever checks a list's state and then writes. It is advisory,
--- since no policy lets a giver lock a row of the owner's.
-create function lock_list(list uuid) returns void
-return pg_advisory_xact_lock(hashtextextended(list::text, 0));
+create function refuse_past_limit(total numeric, most int, what text, remedy text default 'Remove')
+returns void language sql as $$
+  select refuse('limit_reached', format('You can have up to %s %s. %s first.', most, what,
+    concat(remedy, case when total = most + 1 then ' one' else ' some' end)))
+  where total > most;
+$$;
 
 grant execute on function me, become, refuse to wishlist_session, wishlist_caller;
-grant execute on function lock_list to wishlist_caller;
+grant execute on function refuse_past_limit to wishlist_caller;

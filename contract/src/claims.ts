@@ -1,10 +1,5 @@
 import { z } from "zod"
-import {
-  calendarDateSchema,
-  idSchema,
-  quantitySchema,
-  timestampSchema,
-} from "./fields"
+import { idSchema, quantitySchema, timestampSchema } from "./fields"
 import { personSchema } from "./people"
 
 export const claimStatusSchema = z.enum(["reserved", "purchased"], {
@@ -23,20 +18,26 @@ export const claimSchema = z.object({
   status: claimStatusSchema,
   giver: personSchema,
   isMine: z.boolean(),
+  /** A purchase for an earlier occasion. It holds its units, and counts toward no total. */
+  isPast: z.literal(true).optional(),
+  /** The caller has taken it off their To buy. */
+  isCleared: z.literal(true).optional(),
 })
 export type Claim = z.infer<typeof claimSchema>
 
 export const historyEntrySchema = z.object({
   id: idSchema,
-  /** The two "lost" actions are claims whose giver no longer has the list. */
   action: z.enum([
     "reserved",
     "quantity_changed",
     "purchased",
     "purchase_undone",
     "released",
+    // Its giver lost the list.
     "reservation_lost",
     "purchase_lost",
+    // The list moved on to its next occasion.
+    "reservation_lapsed",
   ]),
   qty: z.int(),
   giver: personSchema,
@@ -44,25 +45,3 @@ export const historyEntrySchema = z.object({
   createdAt: timestampSchema,
 })
 export type HistoryEntry = z.infer<typeof historyEntrySchema>
-
-/** One of the caller's claims, with what a shopping list shows of it. */
-export const ownClaimSchema = claimSchema.extend({
-  item: z.object({
-    id: idSchema,
-    title: z.string(),
-    url: z.string().nullable(),
-    price: z.string().nullable(),
-    currency: z.string(),
-    isSuggestion: z.boolean(),
-    isRemoved: z.boolean(),
-  }),
-  list: z.object({
-    id: idSchema,
-    title: z.string(),
-    eventDate: calendarDateSchema.nullable(),
-    owner: personSchema,
-    /** False once a closed exchange has ended access. The claim still works. */
-    canOpen: z.boolean(),
-  }),
-})
-export type OwnClaim = z.infer<typeof ownClaimSchema>

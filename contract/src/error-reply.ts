@@ -5,6 +5,8 @@ export const errorSchema = z.object({
   code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  /** With `key_reused`: what the first request made, or the first thing of several. */
+  id: z.string().optional(),
 })
 export type ErrorReply = z.infer<typeof errorSchema>
 

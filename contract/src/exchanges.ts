@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { countedArraySchema } from "./counted-array"
 import {
   budgetSchema,
   calendarDateSchema,
@@ -38,9 +39,16 @@ export const exchangeSummarySchema = z.object({
 })
 export type ExchangeSummary = z.infer<typeof exchangeSummarySchema>
 
+export const exchangeMemberSchema = personSchema.extend({
+  joinedAt: timestampSchema,
+  /** They have linked a list. Only they and their giver learn which. */
+  hasList: z.boolean(),
+})
+export type ExchangeMember = z.infer<typeof exchangeMemberSchema>
+
 export const exchangeSchema = exchangeSummarySchema.extend({
   /** In the order they joined. */
-  members: z.array(personSchema),
+  members: z.array(exchangeMemberSchema),
   /** The caller's own linked list. */
   linkedListId: idSchema.nullable(),
 })
@@ -53,15 +61,10 @@ export const exclusionSchema = z.object({
 })
 export type Exclusion = z.infer<typeof exclusionSchema>
 
-// Counted first, since Zod checks every entry before an array's length.
-export const exclusionsSchema = z.preprocess(
-  (pairs, context) => {
-    if (Array.isArray(pairs) && pairs.length > LIMITS.exclusions) {
-      context.addIssue(`Use at most ${LIMITS.exclusions} exclusions`)
-    }
-    return pairs
-  },
-  z.array(exclusionSchema, { error: "Send a list of pairs" })
+export const exclusionsSchema = countedArraySchema(
+  exclusionSchema,
+  LIMITS.exclusions,
+  "exclusions"
 )
 
 /** Null takes the link away. */
@@ -69,7 +72,9 @@ export const linkedListSchema = z.object({ listId: idSchema.nullable() })
 
 export const assignmentSchema = z.object({
   receiver: personSchema,
-  /** Null while the receiver has linked no list, and once the exchange is closed. */
+  /** Null while the receiver has linked no list that the caller may open, and once the exchange is closed. */
   listId: idSchema.nullable(),
+  /** The receiver linked a list that the caller owns, or once owned, and so is blind to. */
+  isListShared: z.boolean(),
 })
 export type Assignment = z.infer<typeof assignmentSchema>

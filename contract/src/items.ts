@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { claimSchema, historyEntrySchema } from "./claims"
+import { countedArraySchema } from "./counted-array"
 import {
   currencySchema,
   idSchema,
@@ -35,7 +36,15 @@ export const newItemSchema = itemFieldsSchema.extend({
 })
 export type NewItem = z.infer<typeof newItemSchema>
 
-export const itemChangeSchema = itemFieldsSchema.partial()
+export const manyItemsSchema = countedArraySchema(
+  itemFieldsSchema,
+  LIMITS.wishesPerList,
+  "items"
+)
+
+export const itemChangeSchema = itemFieldsSchema
+  .extend({ isReceived: z.boolean({ error: "Send true or false" }) })
+  .partial()
 export type ItemChange = z.infer<typeof itemChangeSchema>
 
 /** All that the list's owner gets. */
@@ -54,6 +63,7 @@ export const ownerItemSchema = z.object({
   thumbnailUrl: z.string().nullable(),
   /** Wishes and suggestions are numbered apart. */
   sort: z.int(),
+  isReceived: z.boolean(),
 })
 export type OwnerItem = z.infer<typeof ownerItemSchema>
 
@@ -66,10 +76,20 @@ export const giverItemSchema = ownerItemSchema.extend({
   isMine: z.boolean().optional(),
   /** Deleted by its author. Only its claimants still get it. */
   isRemoved: z.literal(true).optional(),
-  /** Someone marked it purchased and then lost the list. */
+  /** A suggestion that was purchased for an earlier occasion. */
+  isPast: z.literal(true).optional(),
+  /** A reservation lapsed, or someone marked it purchased and then lost the list. */
   mayBeBought: z.literal(true).optional(),
+  /** That claim was the caller's, who can reserve again or say that they have not bought it. */
+  hasLapsed: z.literal(true).optional(),
+  /** Left out while there is none. */
+  commentCount: z.int().optional(),
 })
 export type GiverItem = z.infer<typeof giverItemSchema>
+
+/** An item as its list shows it to the caller. */
+export const listItemSchema = z.union([giverItemSchema, ownerItemSchema])
+export type ListItem = z.infer<typeof listItemSchema>
 
 export const giverItemDetailSchema = giverItemSchema.extend({
   /** The latest entries, oldest first. */

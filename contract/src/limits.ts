@@ -6,6 +6,7 @@ export const LIMITS = {
   listTitle: 80,
   itemTitle: 120,
   exchangeName: 80,
+  groupName: 80,
   note: 1000,
   message: 1000,
   url: 2000,
@@ -13,10 +14,18 @@ export const LIMITS = {
   quantity: 20,
 
   listsPerOwner: 200,
-  /** Counted per author, so suggestions never use up the owner's share. */
-  itemsPerAuthor: 1000,
+  wishesPerList: 1000,
+  /** Counted apart, so that suggestions never use up the owner's share. */
+  suggestionsPerAuthor: 1000,
+  holdersPerList: 4,
+  /** Not counting those who are there through a group. */
   membersPerList: 2000,
+  groupsPerList: 10,
+  groupsPerFounder: 50,
+  membersPerGroup: 500,
+  listsPerGroup: 300,
   invitesPerTarget: 50,
+  inviteDays: 730,
   exchangesPerOrganizer: 100,
   membersPerExchange: 1000,
   membersForDraw: 3,
@@ -27,6 +36,7 @@ export const LIMITS = {
   inbox: 100,
 
   bodyBytes: MEGABYTE / 8,
+  manyItemsBytes: 8 * MEGABYTE,
   exclusionBytes: 16 * MEGABYTE,
   imageBytes: 20 * MEGABYTE,
   photoBytesPerAccount: 100 * MEGABYTE,

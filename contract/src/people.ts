@@ -1,8 +1,7 @@
 import { z } from "zod"
 import { idSchema } from "./fields"
 
-export const FORMER_MEMBER = "Former member"
-export const SECRET_GIVER = "Secret giver"
+export { FORMER_MEMBER, SECRET_GIVER } from "./labels"
 
 /** `id` is null for "Former member" and "Secret giver". */
 export const personSchema = z.object({

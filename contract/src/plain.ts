@@ -2,5 +2,7 @@
 export * from "./close-codes"
 export * from "./errors"
 export * from "./invite-codes"
+export * from "./labels"
 export * from "./limits"
 export * from "./pages"
+export * from "./progress"

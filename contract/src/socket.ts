@@ -4,7 +4,7 @@ import type { Message } from "./messages"
 import type { InboxEntry } from "./notifications"
 
 /** `inbox:` takes the caller's own profile id. */
-export type TopicKind = "list" | "item" | "exchange" | "inbox"
+export type TopicKind = "list" | "item" | "group" | "exchange" | "inbox"
 export type Topic = `${TopicKind}:${string}`
 
 export const clientFrameSchema = z.discriminatedUnion("type", [
@@ -30,10 +30,13 @@ export type LiveEvent =
   | { type: "comment.added"; itemId: string; message: Message }
   | { type: "chat.message"; listId: string; message: Message }
   | { type: "member.joined"; listId: string }
-  /** The list's own fields or its order changed, or a member left or was renamed. */
+  /** Read the list again: its own fields, its order, several items or its people changed. */
   | { type: "list.changed"; listId: string }
+  | { type: "group.changed"; groupId: string }
   | { type: "exchange.changed"; exchangeId: string }
   | { type: "notification.added"; notification: InboxEntry }
+  /** On the `inbox:` topic: the caller's lists, roles or groups changed, and their inbox may have. */
+  | { type: "access.changed" }
 
 export type ServerFrame =
   | { type: "ready" | "pong" }

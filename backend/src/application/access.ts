@@ -1,84 +1,53 @@
 import type { Role } from "@wishlist/contract"
-import { sql } from "kysely"
-import { found, Refusal } from "../domain/refusal"
+import { invoke } from "./invoke"
 import type { Tables } from "./ports"
 
-// The policies decide what exists for a caller. These checks only choose the
-// refusal: 404 for what the caller cannot see, then 403 for what they may not do.
+// The database has the order of refusals: 404 for what the caller cannot see,
+// then 403 for what they may not do. A write holds its subject, and a read requires it.
 
-export async function roleOn(tables: Tables, listId: string): Promise<Role> {
-  const list = await tables
-    .selectFrom("lists")
-    .select(sql<boolean>`owner_id = me()`.as("isOwner"))
-    .where("id", "=", listId)
-    .executeTakeFirst()
-  return found(list).isOwner ? "owner" : "participant"
-}
+type Need = "see" | "give" | "edit" | "make"
 
-export async function requireListOwner(
+export function requireList(
   tables: Tables,
-  listId: string
-): Promise<void> {
-  if ((await roleOn(tables, listId)) !== "owner")
-    throw new Refusal("owner_only")
+  id: string,
+  need: Need
+): Promise<Role> {
+  return invoke(tables, "require_list", id, need)
 }
 
-export async function requireGiver(
+export function holdList(
   tables: Tables,
-  listId: string
-): Promise<void> {
-  if ((await roleOn(tables, listId)) === "owner")
-    throw new Refusal("givers_only")
+  id: string,
+  need: Need
+): Promise<Role> {
+  return invoke(tables, "hold_list", id, need)
 }
 
-type ItemAccess = { listId: string; isMine: boolean; isRemoved: boolean }
-
-async function accessTo(tables: Tables, itemId: string): Promise<ItemAccess> {
-  const item = await tables
-    .selectFrom("items")
-    .select([
-      "listId",
-      sql<boolean>`is_mine(created_by, is_secret)`.as("isMine"),
-      sql<boolean>`deleted_at is not null`.as("isRemoved"),
-    ])
-    .where("id", "=", itemId)
-    .executeTakeFirst()
-  return found(item)
+export function requireItem(
+  tables: Tables,
+  id: string,
+  need: Need
+): Promise<void> {
+  return invoke(tables, "require_item", id, need)
 }
 
 /** Returns the item's list. */
-export async function requireItemGiver(
+export function holdItem(
   tables: Tables,
-  itemId: string
+  id: string,
+  need: Need
 ): Promise<string> {
-  const { listId } = await accessTo(tables, itemId)
-  await requireGiver(tables, listId)
-  return listId
+  return invoke(tables, "hold_item", id, need)
 }
 
-/** Takes the list's lock too, which every write to an item needs before the row's. */
-export async function requireAuthor(
-  tables: Tables,
-  itemId: string
-): Promise<void> {
-  const item = await accessTo(tables, itemId)
-  if (!item.isMine) throw new Refusal("author_only")
-  if (item.isRemoved) throw new Refusal("item_removed")
-  await lockList(tables, item.listId)
+export function requireFounder(tables: Tables, id: string): Promise<void> {
+  return invoke(tables, "require_group", id, true)
 }
 
-export async function lockList(tables: Tables, listId: string): Promise<void> {
-  await sql`select lock_list(${listId})`.execute(tables)
+export function requireOrganizer(tables: Tables, id: string): Promise<void> {
+  return invoke(tables, "require_exchange", id, true)
 }
 
-export async function requireOrganizer(
-  tables: Tables,
-  exchangeId: string
-): Promise<void> {
-  const exchange = await tables
-    .selectFrom("exchanges")
-    .select(sql<boolean>`organizer_id = me()`.as("isOrganizer"))
-    .where("id", "=", exchangeId)
-    .executeTakeFirst()
-  if (!found(exchange).isOrganizer) throw new Refusal("organizer_only")
+export function requireAuthor(tables: Tables, id: string): Promise<string> {
+  return holdItem(tables, id, "edit")
 }

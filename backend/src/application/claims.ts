@@ -1,15 +1,34 @@
 import type { Claim, ClaimChange, OwnClaim } from "@wishlist/contract"
+import { requireItem } from "./access"
+import { invoke } from "./invoke"
+import type { ClaimResult } from "./json-results"
 import { JsonText } from "./json-text"
+import { createOnce, type Intent } from "./once"
 import type { Caller } from "./ports"
 
-// The rules are in the claims migration, where the check and the write share a lock.
+// The rules are in sql/42-claims.sql, where the check and the write share a lock.
 
 export function claimItem(
   caller: Caller,
   itemId: string,
-  { qty, status }: ClaimChange
-): Promise<{ isNew: boolean; claim: Claim }> {
-  return caller.call("claim_item", itemId, qty, status)
+  { qty, status }: ClaimChange,
+  intent?: Intent
+): Promise<ClaimResult> {
+  if (!intent) return caller.call("claim_item", itemId, qty, status)
+
+  let written: ClaimResult | undefined
+  return createOnce(caller, intent, {
+    async create(tables) {
+      written = await invoke(tables, "claim_item", itemId, qty, status)
+      return written.isNew ? [written.claim.id] : []
+    },
+    async read(tables, [id]) {
+      if (written) return written
+      await requireItem(tables, itemId, "give")
+      const claim = new JsonText<Claim>(await invoke(tables, "claim_json", id))
+      return { isNew: true, claim: claim.parse() }
+    },
+  })
 }
 
 export async function changeClaim(
@@ -22,6 +41,14 @@ export async function changeClaim(
 
 export function releaseClaim(caller: Caller, id: string): Promise<void> {
   return caller.call("release_claim", id)
+}
+
+export function clearClaim(caller: Caller, id: string): Promise<void> {
+  return caller.call("clear_claim", id)
+}
+
+export function dismissLapse(caller: Caller, itemId: string): Promise<void> {
+  return caller.call("dismiss_lapse", itemId)
 }
 
 export async function listOwnClaims(

@@ -8,8 +8,18 @@ import { sql } from "kysely"
 import { drawNames } from "../domain/draw"
 import { found, Refusal } from "../domain/refusal"
 import { requireOrganizer } from "./access"
-import { lockAsOrganizer, readExchange, seatedPerson } from "./exchanges"
+import { readExchange, SEATED_PERSON } from "./exchanges"
+import { invoke } from "./invoke"
 import type { Caller, Tables } from "./ports"
+
+async function memberIds(tables: Tables, id: string): Promise<string[]> {
+  const seats = await tables
+    .selectFrom("exchangeMembers")
+    .select("profileId")
+    .where("exchangeId", "=", id)
+    .execute()
+  return seats.map((seat) => seat.profileId)
+}
 
 // One row per giver, since two large households make over 100,000 pairs.
 async function excludedReceivers(
@@ -34,9 +44,13 @@ export function listExclusions(
 ): Promise<Exclusion[]> {
   return caller.transaction(async (tables) => {
     await requireOrganizer(tables, id)
-    return [...(await excludedReceivers(tables, id))].flatMap(
-      ([giverId, receivers]) =>
-        receivers.map((receiverId) => ({ giverId, receiverId }))
+    const byGiver = await excludedReceivers(tables, id)
+    // Those of someone who has left are kept for their return, and not shown.
+    const members = new Set(await memberIds(tables, id))
+    return [...members].flatMap((giverId) =>
+      (byGiver.get(giverId) ?? [])
+        .filter((receiverId) => members.has(receiverId))
+        .map((receiverId) => ({ giverId, receiverId }))
     )
   })
 }
@@ -63,13 +77,8 @@ export function setExclusions(
 
 export function runDraw(caller: Caller, id: string): Promise<Exchange> {
   return caller.transaction(async (tables) => {
-    await lockAsOrganizer(tables, id, "open")
-    const seats = await tables
-      .selectFrom("exchangeMembers")
-      .select("profileId")
-      .where("exchangeId", "=", id)
-      .execute()
-    const members = seats.map((seat) => seat.profileId)
+    await invoke(tables, "hold_exchange", id, true, ["open"])
+    const members = await memberIds(tables, id)
     if (members.length < LIMITS.membersForDraw)
       throw new Refusal("too_few_members")
 
@@ -80,8 +89,8 @@ export function runDraw(caller: Caller, id: string): Promise<Exchange> {
     )
     if (!drawn) throw new Refusal("draw_impossible")
 
-    const receivers = drawn.map((receiver) => members[receiver])
-    await sql`select save_draw(${id}, ${members}, ${receivers})`.execute(tables)
+    const receivers = drawn.map((receiver) => members[receiver]!)
+    await invoke(tables, "save_draw", id, members, receivers)
     return readExchange(tables, id)
   })
 }
@@ -92,7 +101,7 @@ export function endDraw(
   how: "reset_draw" | "close_exchange"
 ): Promise<Exchange> {
   return caller.transaction(async (tables) => {
-    await sql`select ${sql.id(how)}(${id})`.execute(tables)
+    await invoke(tables, how, id)
     return readExchange(tables, id)
   })
 }
@@ -102,7 +111,7 @@ export function readAssignment(
   id: string
 ): Promise<Assignment> {
   return caller.transaction(async (tables) => {
-    const row = found(
+    const { state, ...assignment } = found(
       await tables
         .selectFrom("exchanges as e")
         .leftJoin("assignments as a", "a.exchangeId", "e.id")
@@ -116,13 +125,17 @@ export function readAssignment(
             .onRef("l.exchangeId", "=", "e.id")
             .onRef("l.profileId", "=", "a.receiverId")
         )
-        .select(["m.profileId", "m.displayName", "l.listId"])
+        .select([
+          "e.state",
+          SEATED_PERSON.as("receiver"),
+          "l.listId",
+          sql<boolean>`shares_drawn_list(e.id)`.as("isListShared"),
+        ])
         .where("e.id", "=", id)
         .executeTakeFirst()
     )
-    const { profileId, displayName, listId } = row
-    if (!profileId) throw new Refusal("exchange_not_drawn")
-    return { receiver: seatedPerson({ profileId, displayName }), listId }
+    if (state === "open") throw new Refusal("exchange_not_drawn")
+    return assignment
   })
 }
 

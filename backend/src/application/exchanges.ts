@@ -1,24 +1,18 @@
-import {
-  FORMER_MEMBER,
-  LIMITS,
-  type Exchange,
-  type ExchangeChange,
-  type ExchangeState,
-  type ExchangeSummary,
-  type NewExchange,
-  type Person,
+import type {
+  Exchange,
+  ExchangeChange,
+  ExchangeSummary,
+  NewExchange,
+  Person,
 } from "@wishlist/contract"
 import { sql } from "kysely"
-import { found, refuseAtLimit } from "../domain/refusal"
+import { found } from "../domain/refusal"
+import { invoke } from "./invoke"
+import { createOnce, type Intent } from "./once"
 import type { Caller, Tables } from "./ports"
 
-export function seatedPerson(seat: {
-  profileId: string
-  displayName: string | null
-}): Person {
-  if (seat.displayName === null) return { id: null, displayName: FORMER_MEMBER }
-  return { id: seat.profileId, displayName: seat.displayName }
-}
+/** The member `m`, whose seat has no name once their account is deleted. */
+export const SEATED_PERSON = sql<Person>`person_json(m.profile_id, false, m.display_name)::json`
 
 function summaries(
   tables: Tables,
@@ -60,8 +54,14 @@ export async function readExchange(
 ): Promise<Exchange> {
   const summary = found((await summaries(tables, id))[0])
   const seats = await tables
-    .selectFrom("exchangeMembers")
-    .select(["profileId", "displayName"])
+    .selectFrom("exchangeMembers as m")
+    .select([
+      SEATED_PERSON.as("person"),
+      "joinedAt",
+      sql<boolean>`m.profile_id in (select members_with_list(${id}))`.as(
+        "hasList"
+      ),
+    ])
     .where("exchangeId", "=", id)
     .orderBy("joinedAt")
     .execute()
@@ -73,20 +73,9 @@ export async function readExchange(
     .executeTakeFirst()
   return {
     ...summary,
-    members: seats.map(seatedPerson),
+    members: seats.map(({ person, ...seat }) => ({ ...person, ...seat })),
     linkedListId: link?.listId ?? null,
   }
-}
-
-/** Refuses anyone but the organizer, and any other state, and holds the exchange until commit. */
-export async function lockAsOrganizer(
-  tables: Tables,
-  id: string,
-  ...states: ExchangeState[]
-): Promise<void> {
-  await sql`select lock_exchange(${id}, true, variadic ${states})`.execute(
-    tables
-  )
 }
 
 export function summarizeExchanges(caller: Caller): Promise<ExchangeSummary[]> {
@@ -99,28 +88,20 @@ export function openExchange(caller: Caller, id: string): Promise<Exchange> {
 
 export function createExchange(
   caller: Caller,
-  fields: NewExchange
+  fields: NewExchange,
+  intent?: Intent
 ): Promise<Exchange> {
-  return caller.transaction(async (tables, me) => {
-    // Closed ones do not count, since an exchange cannot be deleted.
-    const running = await tables
-      .selectFrom("exchanges")
-      .select("id")
-      .where("organizerId", "=", me)
-      .where("state", "<>", "closed")
-      .execute()
-    refuseAtLimit(
-      running.length,
-      LIMITS.exchangesPerOrganizer,
-      "exchanges running",
-      "Close"
-    )
-    const { id } = await tables
-      .insertInto("exchanges")
-      .values(fields)
-      .returning("id")
-      .executeTakeFirstOrThrow()
-    return readExchange(tables, id)
+  return createOnce(caller, intent, {
+    async create(tables) {
+      await invoke(tables, "hold_account")
+      const { id } = await tables
+        .insertInto("exchanges")
+        .values(fields)
+        .returning("id")
+        .executeTakeFirstOrThrow()
+      return [id]
+    },
+    read: (tables, [id]) => readExchange(tables, id!),
   })
 }
 
@@ -130,7 +111,7 @@ export function changeExchange(
   change: ExchangeChange
 ): Promise<Exchange> {
   return caller.transaction(async (tables) => {
-    await lockAsOrganizer(tables, id, "open", "drawn")
+    await invoke(tables, "hold_exchange", id, true, ["open", "drawn"])
     if (Object.keys(change).length > 0) {
       await tables
         .updateTable("exchanges")
@@ -140,6 +121,10 @@ export function changeExchange(
     }
     return readExchange(tables, id)
   })
+}
+
+export function discardExchange(caller: Caller, id: string): Promise<void> {
+  return caller.call("delete_exchange", id)
 }
 
 export function removeExchangeMember(

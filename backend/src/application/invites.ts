@@ -5,12 +5,14 @@ import {
   type Invite,
   type InvitePreview,
   type InviteTarget,
+  type KeptList,
   type NewInvite,
 } from "@wishlist/contract"
 import { sql } from "kysely"
-import { found, Refusal, refuseAtLimit } from "../domain/refusal"
+import { found, Refusal } from "../domain/refusal"
 import { newInviteCode } from "../domain/secrets"
-import { requireOrganizer, requireListOwner } from "./access"
+import { invoke } from "./invoke"
+import { createOnce, type Intent } from "./once"
 import type { Caller, Services, Tables } from "./ports"
 import { countTry, type Counted } from "./throttle"
 
@@ -20,14 +22,7 @@ function withUrl({ publicUrl }: Services, invite: InviteRow): Invite {
   return { ...invite, url: `${publicUrl}/join/${invite.code}` }
 }
 
-async function liveInvites(
-  tables: Tables,
-  { targetType, targetId }: InviteTarget
-): Promise<InviteRow[]> {
-  await (targetType === "list" ? requireListOwner : requireOrganizer)(
-    tables,
-    targetId
-  )
+function liveInvites(tables: Tables, targetId: string): Promise<InviteRow[]> {
   return tables
     .selectFrom("invites")
     .select(["code", "expiresAt"])
@@ -37,43 +32,62 @@ async function liveInvites(
     .execute()
 }
 
-export async function listInvites(
+export function listInvites(
   services: Services,
   caller: Caller,
-  target: InviteTarget
+  { targetType, targetId }: InviteTarget
 ): Promise<Invite[]> {
-  const invites = await caller.transaction((tables) =>
-    liveInvites(tables, target)
+  return caller.transaction(async (tables) => {
+    await invoke(tables, "require_host", targetType, targetId)
+    const invites = await liveInvites(tables, targetId)
+    return invites.map((invite) => withUrl(services, invite))
+  })
+}
+
+async function insertInvite(
+  tables: Tables,
+  { days = DEFAULT_INVITE_DAYS, ...target }: NewInvite
+): Promise<string> {
+  await invoke(tables, "hold_as_host", target.targetType, target.targetId)
+  await invoke(
+    tables,
+    "refuse_past_limit",
+    (await liveInvites(tables, target.targetId)).length + 1,
+    LIMITS.invitesPerTarget,
+    "invite codes at a time",
+    "Revoke"
   )
-  return invites.map((invite) => withUrl(services, invite))
+  for (;;) {
+    const invite = await tables
+      .insertInto("invites")
+      .values({
+        ...target,
+        code: newInviteCode(),
+        expiresAt: sql`now() + make_interval(days => ${days})`,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("code")
+      .executeTakeFirst()
+    if (invite) return invite.code
+  }
 }
 
 export function issueInvite(
   services: Services,
   caller: Caller,
-  { days = DEFAULT_INVITE_DAYS, ...target }: NewInvite
+  fields: NewInvite,
+  intent?: Intent
 ): Promise<Invite> {
-  return caller.transaction(async (tables) => {
-    const live = await liveInvites(tables, target)
-    refuseAtLimit(
-      live.length,
-      LIMITS.invitesPerTarget,
-      "invite codes at a time"
-    )
-    let invite: InviteRow | undefined
-    while (!invite) {
-      invite = await tables
-        .insertInto("invites")
-        .values({
-          ...target,
-          code: newInviteCode(),
-          expiresAt: sql`now() + make_interval(days => ${days})`,
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning(["code", "expiresAt"])
+  return createOnce(caller, intent, {
+    create: async (tables) => [await insertInvite(tables, fields)],
+    async read(tables, [code]) {
+      const invite = await tables
+        .selectFrom("invites")
+        .select(["code", "expiresAt"])
+        .where("code", "=", code!)
         .executeTakeFirst()
-    }
-    return withUrl(services, invite)
+      return withUrl(services, found(invite))
+    },
   })
 }
 
@@ -137,17 +151,24 @@ export async function findJoinedTarget(
   )
 }
 
-export async function acceptInvite(
+/** Apart from the preview, which anyone with the code may read while signed out. */
+export async function keptListsBehind(
   services: Services,
   caller: Caller,
   typed: string
+): Promise<KeptList[]> {
+  return guess(services, await countedByAccount(caller), () =>
+    caller.call("kept_lists_behind", readInviteCode(typed))
+  )
+}
+
+export async function acceptInvite(
+  services: Services,
+  caller: Caller,
+  typed: string,
+  skipListIds?: string[]
 ): Promise<InviteTarget> {
   return guess(services, await countedByAccount(caller), () =>
-    caller.call(
-      "accept_invite",
-      readInviteCode(typed),
-      LIMITS.membersPerList,
-      LIMITS.membersPerExchange
-    )
+    caller.call("accept_invite", readInviteCode(typed), skipListIds)
   )
 }

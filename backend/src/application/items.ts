@@ -2,12 +2,16 @@ import {
   LIMITS,
   type ItemChange,
   type ItemDetail,
+  type ItemFields,
+  type ListItem,
   type NewItem,
 } from "@wishlist/contract"
 import { sql } from "kysely"
-import { refuseAtLimit } from "../domain/refusal"
-import { lockList, requireAuthor, requireGiver, roleOn } from "./access"
+import { Refusal } from "../domain/refusal"
+import { holdItem, holdList } from "./access"
+import { invoke } from "./invoke"
 import { JsonText } from "./json-text"
+import { createOnce, type Intent } from "./once"
 import type { Caller, Tables } from "./ports"
 
 const DEFAULT_CURRENCY = "USD"
@@ -15,47 +19,86 @@ const DEFAULT_CURRENCY = "USD"
 export type ItemReply = JsonText<ItemDetail>
 
 export async function readItem(tables: Tables, id: string): Promise<ItemReply> {
-  const { rows } = await sql<{
-    json: string
-  }>`select item_json(${id}) as json`.execute(tables)
-  return new JsonText(rows[0]?.json)
+  return new JsonText(await invoke(tables, "item_json", id))
 }
 
 export async function openItem(caller: Caller, id: string): Promise<ItemReply> {
   return new JsonText(await caller.call("item_json", id))
 }
 
-/** The database makes it a suggestion when the caller is a giver. */
+/** The database makes them suggestions when the caller is a participant. */
+async function insertItems(
+  tables: Tables,
+  listId: string,
+  items: ItemFields[],
+  need: "see" | "give" = "see"
+): Promise<{ id: string; quantity: number }[]> {
+  const isSuggesting = (await holdList(tables, listId, need)) === "participant"
+  if (items.length === 0) return []
+  const earlier = await tables
+    .selectFrom("items")
+    .select([
+      sql<number>`count(*)::int`.as("count"),
+      sql<string | null>`(array_agg(currency order by sort desc))[1]`.as(
+        "currency"
+      ),
+    ])
+    .where("listId", "=", listId)
+    .where("deletedAt", "is", null)
+    .where("isSuggestion", "=", isSuggesting)
+    .where(sql<boolean>`(not is_suggestion or is_mine(created_by, is_secret))`)
+    .executeTakeFirstOrThrow()
+  await invoke(
+    tables,
+    "refuse_past_limit",
+    earlier.count + items.length,
+    isSuggesting ? LIMITS.suggestionsPerAuthor : LIMITS.wishesPerList,
+    isSuggesting ? "suggestions on a list" : "wishes on a list"
+  )
+
+  const usual = earlier.currency ?? DEFAULT_CURRENCY
+  return tables
+    .insertInto("items")
+    .values(
+      items.map((item) => ({
+        ...item,
+        listId,
+        currency: item.currency ?? usual,
+      }))
+    )
+    .returning(["id", "quantity"])
+    .execute()
+}
+
 export function addItem(
   caller: Caller,
-  { reserve, ...fields }: NewItem
+  { listId, reserve, ...fields }: NewItem,
+  intent?: Intent
 ): Promise<ItemReply> {
-  return caller.transaction(async (tables) => {
-    await (reserve ? requireGiver : roleOn)(tables, fields.listId)
-    await lockList(tables, fields.listId)
-    const own = await tables
-      .selectFrom("items")
-      .select([
-        sql<number>`count(*)::int`.as("count"),
-        sql<string | null>`(array_agg(currency order by sort desc))[1]`.as(
-          "lastCurrency"
-        ),
-      ])
-      .where("listId", "=", fields.listId)
-      .where("deletedAt", "is", null)
-      .where(sql<boolean>`is_mine(created_by, is_secret)`)
-      .executeTakeFirstOrThrow()
-    refuseAtLimit(own.count, LIMITS.itemsPerAuthor, "items on a list")
+  return createOnce(caller, intent, {
+    async create(tables) {
+      const need = reserve ? "give" : "see"
+      const { id, quantity } = (
+        await insertItems(tables, listId, [fields], need)
+      )[0]!
+      if (reserve) await invoke(tables, "claim_item", id, quantity, null)
+      return [id]
+    },
+    read: (tables, [id]) => readItem(tables, id!),
+  })
+}
 
-    const currency = fields.currency ?? own.lastCurrency ?? DEFAULT_CURRENCY
-    const { id, quantity } = await tables
-      .insertInto("items")
-      .values({ ...fields, currency })
-      .returning(["id", "quantity"])
-      .executeTakeFirstOrThrow()
-    if (reserve)
-      await sql`select claim_item(${id}, ${quantity}, null)`.execute(tables)
-    return readItem(tables, id)
+export function addItems(
+  caller: Caller,
+  listId: string,
+  items: ItemFields[],
+  intent?: Intent
+): Promise<JsonText<ListItem[]>> {
+  return createOnce(caller, intent, {
+    create: async (tables) =>
+      (await insertItems(tables, listId, items)).map(({ id }) => id),
+    read: async (tables, ids) =>
+      new JsonText(await invoke(tables, "items_json", listId, ids)),
   })
 }
 
@@ -65,21 +108,23 @@ export function changeItem(
   change: ItemChange
 ): Promise<ItemReply> {
   return caller.transaction(async (tables) => {
-    await requireAuthor(tables, id)
+    await holdItem(tables, id, "edit")
     if (Object.keys(change).length > 0) {
-      await tables
+      const { numUpdatedRows } = await tables
         .updateTable("items")
         .set(change)
         .where("id", "=", id)
-        .execute()
+        .$if(change.isReceived === true, (query) =>
+          query.where("isSuggestion", "=", false)
+        )
+        .executeTakeFirst()
+      if (!numUpdatedRows)
+        throw new Refusal("owner_only", "Only a wish can be received.")
     }
     return readItem(tables, id)
   })
 }
 
 export function removeItem(caller: Caller, id: string): Promise<void> {
-  return caller.transaction(async (tables) => {
-    await requireAuthor(tables, id)
-    await sql`select remove_item(${id})`.execute(tables)
-  })
+  return caller.call("remove_item", id)
 }

@@ -1,113 +1,117 @@
 import {
-  LIMITS,
+  progressOf,
+  type ListAccess,
   type ListChange,
   type ListDetail,
   type ListSummary,
   type NewList,
+  type NextOccasion,
 } from "@wishlist/contract"
 import { sql } from "kysely"
-import { Refusal, refuseAtLimit } from "../domain/refusal"
-import { lockList, requireListOwner } from "./access"
+import { Refusal } from "../domain/refusal"
+import { holdList } from "./access"
+import { invoke } from "./invoke"
+import type { SummaryRow } from "./json-results"
 import { JsonText } from "./json-text"
+import { createOnce, type Intent } from "./once"
 import type { Caller, Tables } from "./ports"
 
-async function readList(
-  tables: Tables,
-  id: string
-): Promise<JsonText<ListDetail>> {
-  const { rows } = await sql<{
-    json: string
-  }>`select list_json(${id}) as json`.execute(tables)
-  return new JsonText(rows[0]?.json)
+type ListReply = JsonText<ListDetail>
+
+async function readList(tables: Tables, id: string): Promise<ListReply> {
+  return new JsonText(await invoke(tables, "list_json", id))
 }
 
-export async function openList(
-  caller: Caller,
-  id: string
-): Promise<JsonText<ListDetail>> {
+export async function openList(caller: Caller, id: string): Promise<ListReply> {
   return new JsonText(await caller.call("list_json", id))
 }
 
-type SummaryRow = Omit<
-  Extract<ListSummary, { role: "participant" }>,
-  "role"
-> & {
-  role: ListSummary["role"]
+export function toSummary({ role, tallies, ...head }: SummaryRow): ListSummary {
+  return role === "owner"
+    ? { ...head, role }
+    : { ...head, role, ...progressOf(tallies) }
 }
 
-/** The lists on whose roster the caller is: the next event first, then the newest. */
-export function summarizeLists(caller: Caller): Promise<ListSummary[]> {
-  return caller.transaction(async (tables, me) => {
-    const { rows } = await sql<SummaryRow>`
-      select l.id, l.title, l.occasion, l.event_date, mine.role, counts.*,
-        person_json(l.owner_id, false, owner.display_name)::json as owner
-      from list_members mine
-      join lists l on l.id = mine.list_id
-      join list_members owner on owner.list_id = l.id and owner.profile_id = l.owner_id
-      cross join lateral (
-        select count(*)::int as item_count,
-          count(*) filter (where c.taken >= i.quantity)::int as taken_count,
-          count(*) filter (where c.purchased >= i.quantity)::int as purchased_count
-        from items i
-        cross join lateral (
-          select sum(qty) as taken, sum(qty) filter (where status = 'purchased') as purchased
-          from claims where item_id = i.id and mine.role = 'participant'
-        ) c
-        where i.list_id = l.id and i.deleted_at is null
-      ) counts
-      where mine.profile_id = ${me}
-      order by case when l.event_date >= current_date - 1 then l.event_date end,
-        mine.joined_at desc`.execute(tables)
-    return rows.map(({ takenCount, purchasedCount, role, ...head }) =>
-      role === "owner"
-        ? { ...head, role }
-        : { ...head, role, takenCount, purchasedCount }
-    )
-  })
+export async function summarizeLists(caller: Caller): Promise<ListSummary[]> {
+  return (await caller.call("list_summaries", null)).map(toSummary)
+}
+
+export async function listAccess(
+  caller: Caller
+): Promise<JsonText<ListAccess[]>> {
+  return new JsonText(await caller.call("my_access_json"))
 }
 
 export function addWishList(
   caller: Caller,
-  fields: NewList
-): Promise<JsonText<ListDetail>> {
-  return caller.transaction(async (tables, me) => {
-    const owned = await tables
-      .selectFrom("lists")
-      .select("id")
-      .where("ownerId", "=", me)
-      .execute()
-    refuseAtLimit(owned.length, LIMITS.listsPerOwner, "lists")
-    const { id } = await tables
-      .insertInto("lists")
-      .values(fields)
-      .returning("id")
-      .executeTakeFirstOrThrow()
-    return readList(tables, id)
+  { title, occasion, eventDate, note, forName }: NewList,
+  intent?: Intent
+): Promise<ListReply> {
+  return createOnce(caller, intent, {
+    create: async (tables) => [
+      await invoke(
+        tables,
+        "create_list",
+        title,
+        occasion,
+        eventDate,
+        note,
+        forName
+      ),
+    ],
+    read: (tables, [id]) => readList(tables, id!),
   })
+}
+
+async function updateList(
+  tables: Tables,
+  id: string,
+  change: ListChange
+): Promise<void> {
+  await tables
+    .updateTable("lists")
+    .set({ ...change, updatedAt: sql`now()` })
+    .where("id", "=", id)
+    .execute()
 }
 
 export function changeList(
   caller: Caller,
   id: string,
   change: ListChange
-): Promise<JsonText<ListDetail>> {
+): Promise<ListReply> {
   return caller.transaction(async (tables) => {
-    await requireListOwner(tables, id)
-    await tables
-      .updateTable("lists")
-      .set({ ...change, updatedAt: sql`now()` })
-      .where("id", "=", id)
-      .execute()
+    await holdList(tables, id, "edit")
+    await updateList(tables, id, change)
     return readList(tables, id)
   })
 }
 
 export function discardList(caller: Caller, id: string): Promise<void> {
   return caller.transaction(async (tables) => {
-    await requireListOwner(tables, id)
-    await lockList(tables, id)
+    await holdList(tables, id, "make")
     await tables.deleteFrom("lists").where("id", "=", id).execute()
   })
+}
+
+/** Holds the list, and returns its wishes in order. Naming anything else is a 404. */
+async function holdWishes(
+  tables: Tables,
+  listId: string,
+  namedIds: string[]
+): Promise<{ id: string; isReceived: boolean }[]> {
+  await holdList(tables, listId, "edit")
+  const wishes = await tables
+    .selectFrom("items")
+    .select(["id", "isReceived"])
+    .where("listId", "=", listId)
+    .where("isSuggestion", "=", false)
+    .where("deletedAt", "is", null)
+    .orderBy("sort")
+    .execute()
+  const known = new Set(wishes.map((wish) => wish.id))
+  if (!namedIds.every((id) => known.has(id))) throw new Refusal("not_found")
+  return wishes
 }
 
 export function reorderList(
@@ -116,24 +120,42 @@ export function reorderList(
   itemIds: string[]
 ): Promise<void> {
   return caller.transaction(async (tables) => {
-    await requireListOwner(tables, id)
-    await lockList(tables, id)
-    const wishes = await tables
-      .selectFrom("items")
-      .select("id")
-      .where("listId", "=", id)
-      .execute()
-    const unplaced = new Set(wishes.map((wish) => wish.id))
-    if (!itemIds.every((itemId) => unplaced.has(itemId)))
-      throw new Refusal("not_found")
-    if (!itemIds.every((itemId) => unplaced.delete(itemId))) {
+    const wishes = await holdWishes(tables, id, itemIds)
+    const named = new Set(itemIds)
+    if (named.size < itemIds.length)
       throw new Refusal("invalid_input", "Name each wish once.")
-    }
-    if (unplaced.size > 0) throw new Refusal("order_outdated")
+    const rest = wishes.filter((wish) => !named.has(wish.id))
+    if (rest.some((wish) => !wish.isReceived))
+      throw new Refusal("order_outdated")
 
+    const order = [...itemIds, ...rest.map((wish) => wish.id)]
     await sql`
       update items set sort = placed.sort
-      from unnest(${itemIds}::uuid[]) with ordinality as placed (id, sort)
+      from unnest(${order}::uuid[]) with ordinality as placed (id, sort)
       where items.id = placed.id and items.sort <> placed.sort`.execute(tables)
+  })
+}
+
+export function startNextOccasion(
+  caller: Caller,
+  id: string,
+  { receivedItemIds = [], eventDate = null, ...head }: NextOccasion,
+  intent?: Intent
+): Promise<ListReply> {
+  // Done twice, it would lapse what was reserved for the new occasion in between.
+  return createOnce(caller, intent, {
+    async create(tables) {
+      await holdWishes(tables, id, receivedItemIds)
+      await tables
+        .updateTable("items")
+        .set({ isReceived: true })
+        .where((row) => row("id", "=", row.fn.any(row.val(receivedItemIds))))
+        .where("isReceived", "=", false)
+        .execute()
+      await updateList(tables, id, { ...head, eventDate })
+      await invoke(tables, "close_occasion", id)
+      return [id]
+    },
+    read: (tables) => readList(tables, id),
   })
 }

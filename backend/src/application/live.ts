@@ -4,8 +4,8 @@ import type { Caller, Database } from "./ports"
 
 /** What the database tells every server process: ids only, and not yet authorised. */
 export type Announcement = {
-  type: LiveEvent["type"] | "access.changed" | "session.ended"
-  /** The list, exchange, inbox or session that it concerns. */
+  type: LiveEvent["type"] | "topics.changed" | "session.ended"
+  /** The list, group, exchange, inbox or session that it concerns. */
   scope: string
   subject: string | null
   isHidden: boolean
@@ -20,7 +20,8 @@ export async function scopeOfTopic(
   caller: Caller,
   topic: string
 ): Promise<string | null> {
-  const [, kind, id] = /^(list|item|exchange|inbox):(.*)$/.exec(topic) ?? []
+  const [, kind, id] =
+    /^(list|item|group|exchange|inbox):(.*)$/.exec(topic) ?? []
   if (!idSchema.safeParse(id).success) return null
   return caller.call("topic_scope", kind, id)
 }

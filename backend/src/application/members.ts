@@ -1,40 +1,49 @@
-import type { Member } from "@wishlist/contract"
-import { found, Refusal } from "../domain/refusal"
-import { lockList, roleOn } from "./access"
-import type { Caller } from "./ports"
+import type { Member, Promotion } from "@wishlist/contract"
+import { requireList } from "./access"
+import { invoke } from "./invoke"
+import type { Caller, Tables } from "./ports"
+
+/** Owners or keepers first, led by the maker. */
+function roster(
+  tables: Tables,
+  listId: string,
+  onlyId?: string
+): Promise<Member[]> {
+  return tables
+    .selectFrom("listMembers")
+    .select(["profileId as id", "displayName", "role", "joinedAt"])
+    .where("listId", "=", listId)
+    .$if(onlyId !== undefined, (query) =>
+      query.where("profileId", "=", onlyId!)
+    )
+    .orderBy("heldSince")
+    .orderBy("joinedAt")
+    .execute()
+}
 
 export function listMembers(caller: Caller, listId: string): Promise<Member[]> {
   return caller.transaction(async (tables) => {
-    await roleOn(tables, listId)
-    return tables
-      .selectFrom("listMembers")
-      .select(["profileId as id", "displayName", "role", "joinedAt"])
-      .where("listId", "=", listId)
-      .orderBy("role")
-      .orderBy("joinedAt")
-      .execute()
+    await requireList(tables, listId, "see")
+    return roster(tables, listId)
   })
 }
 
-/** The owner removes a participant, or a participant leaves. */
 export function removeMember(
   caller: Caller,
   listId: string,
   profileId: string
 ): Promise<void> {
-  return caller.transaction(async (tables, me) => {
-    const isOwner = (await roleOn(tables, listId)) === "owner"
-    const isLeaving = profileId === me
-    if (isOwner && isLeaving) throw new Refusal("owner_cannot_leave")
-    if (!isOwner && !isLeaving) throw new Refusal("owner_only")
-    await lockList(tables, listId)
-    found(
-      await tables
-        .deleteFrom("listMembers")
-        .where("listId", "=", listId)
-        .where("profileId", "=", profileId)
-        .returning("profileId")
-        .executeTakeFirst()
-    )
+  return caller.call("remove_member", listId, profileId)
+}
+
+export function promoteMember(
+  caller: Caller,
+  listId: string,
+  profileId: string,
+  { role }: Promotion
+): Promise<Member> {
+  return caller.transaction(async (tables) => {
+    await invoke(tables, "promote_member", listId, profileId, role)
+    return (await roster(tables, listId, profileId))[0]!
   })
 }

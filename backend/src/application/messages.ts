@@ -1,20 +1,18 @@
 import { LIMITS, type Message } from "@wishlist/contract"
 import { found } from "../domain/refusal"
-import { requireGiver, requireItemGiver } from "./access"
+import { holdItem, holdList, requireItem, requireList } from "./access"
 import { JsonText } from "./json-text"
+import { createOnce, type Intent } from "./once"
 import type { Caller, Tables } from "./ports"
 
 /** An item's comments or a list's chat. */
 export type Thread = { kind: "item" | "list"; id: string }
 
-/** Returns the thread's list. */
 export async function requireThread(
   tables: Tables,
   { kind, id }: Thread
-): Promise<string> {
-  if (kind === "item") return requireItemGiver(tables, id)
-  await requireGiver(tables, id)
-  return id
+): Promise<void> {
+  await (kind === "item" ? requireItem : requireList)(tables, id, "give")
 }
 
 async function findMessage(
@@ -57,24 +55,36 @@ export function readMessages(
   })
 }
 
+async function insertMessage(
+  tables: Tables,
+  { kind, id }: Thread,
+  body: string
+): Promise<{ id: string }> {
+  if (kind === "item") {
+    const listId = await holdItem(tables, id, "give")
+    return tables
+      .insertInto("comments")
+      .values({ listId, itemId: id, body })
+      .returning("id")
+      .executeTakeFirstOrThrow()
+  }
+  await holdList(tables, id, "give")
+  return tables
+    .insertInto("chatMessages")
+    .values({ listId: id, body })
+    .returning("id")
+    .executeTakeFirstOrThrow()
+}
+
 export function postMessage(
   caller: Caller,
   thread: Thread,
-  body: string
+  body: string,
+  intent?: Intent
 ): Promise<JsonText<Message>> {
-  return caller.transaction(async (tables) => {
-    const listId = await requireThread(tables, thread)
-    const inserted =
-      thread.kind === "item"
-        ? tables
-            .insertInto("comments")
-            .values({ listId, itemId: thread.id, body })
-            .returning("id")
-        : tables
-            .insertInto("chatMessages")
-            .values({ listId, body })
-            .returning("id")
-    const { id } = await inserted.executeTakeFirstOrThrow()
-    return new JsonText((await findMessage(tables, thread, id)).json)
+  return createOnce(caller, intent, {
+    create: async (tables) => [(await insertMessage(tables, thread, body)).id],
+    read: async (tables, [id]) =>
+      new JsonText((await findMessage(tables, thread, id!)).json),
   })
 }

@@ -7,22 +7,16 @@ export async function readInbox(caller: Caller): Promise<InboxEntry[]> {
       .selectFrom("notificationReplies")
       .select("json")
       .orderBy("createdAt", "desc")
+      // One request can make several entries.
       .orderBy("kind")
+      .orderBy("listTitle")
+      .orderBy("subject")
       .limit(LIMITS.inbox)
       .execute()
   )
   return rows.map(({ json }) => json as InboxEntry)
 }
 
-export async function markRead(caller: Caller, ids?: string[]): Promise<void> {
-  await caller.transaction((tables) =>
-    tables
-      .updateTable("notifications")
-      .set({ isRead: true })
-      .where("isRead", "=", false)
-      .$if(ids !== undefined, (query) =>
-        query.where((row) => row("id", "=", row.fn.any(row.val(ids!))))
-      )
-      .execute()
-  )
+export function markRead(caller: Caller, ids?: string[]): Promise<void> {
+  return caller.call("mark_read", ids)
 }

@@ -7,8 +7,7 @@ type Maybe<T> = T | null | undefined
 export type Routines = {
   accept_invite(
     theCode: Maybe<string>,
-    maxOnList: Maybe<number>,
-    maxInExchange: Maybe<number>
+    skippedLists: Maybe<string[]>
   ): JsonOf<"accept_invite">
   act_as(tokenHash: Maybe<string>): string
   become(profile: Maybe<string>): boolean
@@ -28,13 +27,25 @@ export type Routines = {
     newQty: Maybe<number>,
     newStatus: Maybe<"reserved" | "purchased">
   ): JsonOf<"claim_item">
+  claim_json(claimId: Maybe<string>): string
+  clear_claim(claimId: Maybe<string>): void
   close_exchange(exchange: Maybe<string>): void
+  close_occasion(list: Maybe<string>): void
   count_try(
     theKey: Maybe<string>,
     step: Maybe<number>,
     seconds: Maybe<number>
   ): number
+  create_list(
+    title: Maybe<string>,
+    occasion: Maybe<"birthday" | "holiday" | "wedding" | "other">,
+    eventDate: Maybe<string>,
+    note: Maybe<string>,
+    forName: Maybe<string>
+  ): string
   delete_account(): void
+  delete_exchange(exchange: Maybe<string>): void
+  delete_group(theGroup: Maybe<string>): void
   deliveries(
     type: Maybe<string>,
     scope: Maybe<string>,
@@ -43,25 +54,67 @@ export type Routines = {
     onlyFor: Maybe<string>,
     listeners: Maybe<string[]>
   ): JsonOf<"deliveries">
+  dismiss_lapse(item: Maybe<string>): void
+  draw_json_fields(list: Maybe<string>): string
   event_json(
     type: Maybe<string>,
     scope: Maybe<string>,
     subject: Maybe<string>
   ): JsonOf<"event_json">
+  flag_json(key: Maybe<string>, isSet: Maybe<boolean>): string
+  giver_flags_json(
+    isSuggestion: Maybe<boolean>,
+    isRemoved: Maybe<boolean>,
+    isPast: Maybe<boolean>
+  ): string
   history_json(item: Maybe<string>): string
-  is_mine(author: Maybe<string>, isSecret: Maybe<boolean>): boolean
-  is_my_alias(author: Maybe<string>): boolean
-  item_json(item: Maybe<string>): string
-  joined_target(theCode: Maybe<string>): JsonOf<"joined_target">
-  link_list(exchange: Maybe<string>, list: Maybe<string>): void
-  list_json(list: Maybe<string>): string
-  lock_exchange(
+  hold_account(): void
+  hold_as_host(
+    theType: Maybe<"list" | "group" | "exchange">,
+    target: Maybe<string>
+  ): void
+  hold_exchange(
     exchange: Maybe<string>,
     asOrganizer: Maybe<boolean>,
     allowed: Maybe<("open" | "drawn" | "closed")[]>
+  ): void
+  hold_group(theGroup: Maybe<string>, asFounder: Maybe<boolean>): void
+  hold_item(
+    item: Maybe<string>,
+    theNeed: Maybe<"see" | "give" | "edit" | "make">
   ): string
-  lock_list(list: Maybe<string>): void
+  hold_list(
+    list: Maybe<string>,
+    theNeed: Maybe<"see" | "give" | "edit" | "make">
+  ): "owner" | "keeper" | "participant"
+  is_claimed_by_me(item: Maybe<string>): boolean
+  is_mine(author: Maybe<string>, isSecret: Maybe<boolean>): boolean
+  is_my_alias(author: Maybe<string>): boolean
+  is_wanted(
+    isRemoved: Maybe<boolean>,
+    isReceived: Maybe<boolean>,
+    isPast: Maybe<boolean>
+  ): boolean
+  item_json(item: Maybe<string>): string
+  item_refusal(
+    item: Maybe<string>,
+    theNeed: Maybe<"see" | "give" | "edit" | "make">
+  ): string
+  items_json(list: Maybe<string>, ids: Maybe<string[]>): string
+  joined_target(theCode: Maybe<string>): JsonOf<"joined_target">
+  kept_lists_behind(theCode: Maybe<string>): JsonOf<"kept_lists_behind">
+  link_list(exchange: Maybe<string>, list: Maybe<string>): void
+  list_groups_json(list: Maybe<string>): string
+  list_json(list: Maybe<string>): string
+  list_refusal(
+    access: Maybe<string>,
+    theNeed: Maybe<"see" | "give" | "edit" | "make">
+  ): string
+  list_summaries(onlyGroup: Maybe<string>): JsonOf<"list_summaries">
+  mark_read(ids: Maybe<string[]>): void
   me(): string
+  my_access(list: Maybe<string>): string
+  my_access_json(): string
   my_claims_json(): string
   nudge_receiver(exchange: Maybe<string>): void
   person_json(
@@ -70,6 +123,12 @@ export type Routines = {
     rosterName: Maybe<string>
   ): string
   preview_invite(theCode: Maybe<string>): JsonOf<"preview_invite">
+  promote_member(
+    list: Maybe<string>,
+    member: Maybe<string>,
+    newRole: Maybe<"owner" | "keeper" | "participant">
+  ): void
+  recall_request(theKey: Maybe<string>): JsonOf<"recall_request">
   record_mail(profile: Maybe<string>, entryIds: Maybe<string[]>): void
   redeem_identity(
     theNonce: Maybe<string>,
@@ -91,10 +150,38 @@ export type Routines = {
     tokenHash: Maybe<string>,
     maySignUp: Maybe<boolean>
   ): void
-  refuse(code: Maybe<string>): void
+  refuse(code: Maybe<string>, words?: Maybe<string>): void
+  refuse_past_limit(
+    total: Maybe<number>,
+    most: Maybe<number>,
+    what: Maybe<string>,
+    remedy?: Maybe<string>
+  ): void
   release_claim(claimId: Maybe<string>): void
+  remember_request(
+    theKey: Maybe<string>,
+    theRequest: Maybe<string>,
+    made: Maybe<string[]>
+  ): void
+  remind_givers(): void
   remove_exchange_member(exchange: Maybe<string>, member: Maybe<string>): void
+  remove_group_member(theGroup: Maybe<string>, member: Maybe<string>): void
   remove_item(item: Maybe<string>): void
+  remove_member(list: Maybe<string>, member: Maybe<string>): void
+  require_exchange(exchange: Maybe<string>, asOrganizer: Maybe<boolean>): void
+  require_group(theGroup: Maybe<string>, asFounder: Maybe<boolean>): void
+  require_host(
+    theType: Maybe<"list" | "group" | "exchange">,
+    target: Maybe<string>
+  ): void
+  require_item(
+    item: Maybe<string>,
+    theNeed: Maybe<"see" | "give" | "edit" | "make">
+  ): void
+  require_list(
+    list: Maybe<string>,
+    theNeed: Maybe<"see" | "give" | "edit" | "make">
+  ): "owner" | "keeper" | "participant"
   reset_draw(exchange: Maybe<string>): void
   save_draw(
     exchange: Maybe<string>,
@@ -107,6 +194,8 @@ export type Routines = {
     givers: Maybe<string[]>,
     receivers: Maybe<string[]>
   ): void
+  share_list(list: Maybe<string>, theGroup: Maybe<string>): void
+  shares_drawn_list(exchange: Maybe<string>): boolean
   stop_mail(token: Maybe<string>): boolean
   store_nonce(theHash: Maybe<string>): void
   store_sign_in_mail(
@@ -120,4 +209,5 @@ export type Routines = {
     atMost: Maybe<number>
   ): JsonOf<"take_mail_turns">
   topic_scope(kind: Maybe<string>, subject: Maybe<string>): string
+  unshare_list(list: Maybe<string>, theGroup: Maybe<string>): void
 }

@@ -21,21 +21,19 @@ export class Refusal extends Error {
   }
 }
 
+/** Names what the key's first request made, so that the difference can go as an edit. */
+export class KeyReused extends Refusal {
+  constructor(private readonly id: string) {
+    super("key_reused")
+  }
+
+  override toReply(): ErrorReply {
+    return { ...super.toReply(), id: this.id }
+  }
+}
+
 /** Hidden and unknown rows both arrive here as nothing, and get the same answer. */
 export function found<T>(row: T | null | undefined): T {
   if (row === null || row === undefined) throw new Refusal("not_found")
   return row
-}
-
-export function refuseAtLimit(
-  count: number,
-  limit: number,
-  what: string,
-  remedy = "Remove"
-): void {
-  if (count < limit) return
-  throw new Refusal(
-    "limit_reached",
-    `You can have up to ${limit} ${what}. ${remedy} one first.`
-  )
 }

@@ -3,10 +3,16 @@ import { messagesByField } from "@wishlist/contract"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 import type { z } from "zod"
 import { JsonText } from "../application/json-text"
+import type { Intent } from "../application/once"
 import type { Caller, Services } from "../application/ports"
 import { Refusal } from "../domain/refusal"
-import { statusesOf, type Route } from "./route"
+import { hashSecret } from "../domain/secrets"
+import { keyHeaderSchema, statusesOf, type Route } from "./route"
 import { reserveUploadRoom } from "./upload-room"
+
+type Input = Record<"params" | "query" | "body", unknown> & {
+  intent: Intent | undefined
+}
 
 const LARGE_BODIES_PER_MINUTE = 60
 
@@ -53,6 +59,20 @@ export function registerRoute(
     })
   }
 
+  /** Parsed input is compared, so that the order of keys and stray spaces make no other request. */
+  function intentOf(
+    request: FastifyRequest,
+    input: unknown[]
+  ): Intent | undefined {
+    if (!route.takesKey) return undefined
+    const key = parse(keyHeaderSchema, request.headers)?.["idempotency-key"]
+    if (key === undefined) return undefined
+    return {
+      keyHash: hashSecret(key),
+      requestHash: hashSecret(JSON.stringify([route.url, ...input])),
+    }
+  }
+
   async function admitLargeBody(
     request: FastifyRequest,
     reply: FastifyReply
@@ -62,18 +82,15 @@ export function registerRoute(
   }
 
   // Valid input goes straight to the use case, which checks access in the same round trip.
-  async function readInput(
-    request: FastifyRequest
-  ): Promise<Record<"params" | "query" | "body", unknown>> {
+  async function readInput(request: FastifyRequest): Promise<Input> {
     try {
-      return {
-        params: paramsOf(request),
-        query: parse(route.query, request.query),
-        body:
-          route.consumes === "image"
-            ? request.body
-            : parse(route.body, request.body),
-      }
+      const params = paramsOf(request)
+      const query = parse(route.query, request.query)
+      const body =
+        route.consumes === "image"
+          ? request.body
+          : parse(route.body, request.body)
+      return { params, query, body, intent: intentOf(request, [params, body]) }
     } catch (error) {
       await checkAccess(request)
       throw error
@@ -92,7 +109,7 @@ export function registerRoute(
         : undefined,
     },
     async handler(request, reply) {
-      const { params, query, body } = await readInput(request)
+      const input = await readInput(request)
       const result = await route.handle({
         services,
         get caller() {
@@ -102,9 +119,7 @@ export function registerRoute(
         get client() {
           return normalizeIP(request.ip)
         },
-        params,
-        query,
-        body,
+        ...input,
         reply: reply.code(status),
       })
       if (result instanceof JsonText)

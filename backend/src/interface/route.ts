@@ -2,6 +2,7 @@ import { idSchema } from "@wishlist/contract"
 import type { FastifyReply, HTTPMethods } from "fastify"
 import { z } from "zod"
 import type { JsonText } from "../application/json-text"
+import type { Intent } from "../application/once"
 import type { Caller, Services, Tables } from "../application/ports"
 
 export type Context<Params, Query, Body> = {
@@ -14,6 +15,8 @@ export type Context<Params, Query, Body> = {
   params: Params
   query: Query
   body: Body
+  /** On a route that `takesKey`, when the request has one. */
+  intent: Intent | undefined
   reply: FastifyReply
 }
 
@@ -28,6 +31,8 @@ export type Route<
   summary: string
   /** Works without a token. */
   isOpen?: boolean
+  /** It creates, and so takes an Idempotency-Key. */
+  takesKey?: boolean
   params?: z.ZodType<Params>
   query?: z.ZodType<Query>
   body?: z.ZodType<Body>
@@ -36,7 +41,7 @@ export type Route<
   statuses?: number[]
   /** Where the body or the reply is not JSON. */
   consumes?: "image" | "form"
-  produces?: "image/webp"
+  produces?: "image/webp" | "text/html"
   /** For a body above the usual limit, which is read only once `earlyRefusal` has passed. */
   bodyLimit?: number
   /**
@@ -62,3 +67,10 @@ export function statusesOf({ statuses, reply }: Route): number[] {
 
 export const byId = z.object({ id: idSchema })
 export const byMember = z.object({ id: idSchema, profileId: idSchema })
+
+export const keyHeaderSchema = z.object({
+  "idempotency-key": z
+    .string()
+    .regex(/^.{1,255}$/, "Use an Idempotency-Key of 1 to 255 characters")
+    .optional(),
+})

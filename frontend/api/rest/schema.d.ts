@@ -773,7 +773,9 @@ export interface paths {
                   /** @enum {string} */
                   occasion: "birthday" | "holiday" | "wedding" | "other"
                   eventDate: string | null
+                  forName: string | null
                   owner: components["schemas"]["Person"]
+                  holders: components["schemas"]["Person"][]
                   itemCount: number
                   /** @enum {string} */
                   role: "owner"
@@ -785,12 +787,15 @@ export interface paths {
                   /** @enum {string} */
                   occasion: "birthday" | "holiday" | "wedding" | "other"
                   eventDate: string | null
+                  forName: string | null
                   owner: components["schemas"]["Person"]
+                  holders: components["schemas"]["Person"][]
                   itemCount: number
                   /** @enum {string} */
-                  role: "participant"
+                  role: "keeper" | "participant"
                   takenCount: number
                   purchasedCount: number
+                  hasMyGift: boolean
                 }
             )[]
           }
@@ -807,11 +812,13 @@ export interface paths {
       }
     }
     put?: never
-    /** Create a list */
+    /** Create a list, for yourself or for someone else */
     post: {
       parameters: {
         query?: never
-        header?: never
+        header?: {
+          "idempotency-key"?: string
+        }
         path?: never
         cookie?: never
       }
@@ -843,6 +850,51 @@ export interface paths {
         }
       }
     }
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/access": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    /** List every list that you can open, also through a draw */
+    get: {
+      parameters: {
+        query?: never
+        header?: never
+        path?: never
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["ListAccess"][]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    put?: never
+    post?: never
     delete?: never
     options?: never
     head?: never
@@ -1013,6 +1065,61 @@ export interface paths {
     patch?: never
     trace?: never
   }
+  "/lists/{id}/next": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    get?: never
+    put?: never
+    /** Move a list on to its next occasion */
+    post: {
+      parameters: {
+        query?: never
+        header?: {
+          "idempotency-key"?: string
+        }
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["NextOccasionInput"]
+        }
+      }
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json":
+              | components["schemas"]["OwnerList"]
+              | components["schemas"]["GiverList"]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
   "/lists/{id}/members": {
     parameters: {
       query?: never
@@ -1103,7 +1210,43 @@ export interface paths {
     }
     options?: never
     head?: never
-    patch?: never
+    /** Make a participant a co-owner or co-keeper */
+    patch: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+          profileId: string
+        }
+        cookie?: never
+      }
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["PromotionInput"]
+        }
+      }
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Member"]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
     trace?: never
   }
   "/items": {
@@ -1115,11 +1258,13 @@ export interface paths {
     }
     get?: never
     put?: never
-    /** Add a wish or, as a giver, a suggestion */
+    /** Add a wish or, as a participant, a suggestion */
     post: {
       parameters: {
         query?: never
-        header?: never
+        header?: {
+          "idempotency-key"?: string
+        }
         path?: never
         cookie?: never
       }
@@ -1138,6 +1283,62 @@ export interface paths {
             "application/json":
               | components["schemas"]["GiverItemDetail"]
               | components["schemas"]["OwnerItem"]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/lists/{id}/items": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    get?: never
+    put?: never
+    /** Add many items, all or none */
+    post: {
+      parameters: {
+        query?: never
+        header?: {
+          "idempotency-key"?: string
+        }
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["ItemFieldsInput"][]
+        }
+      }
+      responses: {
+        /** @description Default Response */
+        201: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": (
+              | components["schemas"]["GiverItem"]
+              | components["schemas"]["OwnerItem"]
+            )[]
           }
         }
         /** @description Default Response */
@@ -1200,7 +1401,7 @@ export interface paths {
     }
     put?: never
     post?: never
-    /** Remove an item that you added */
+    /** Remove a wish of your list, or your own suggestion */
     delete: {
       parameters: {
         query?: never
@@ -1232,7 +1433,7 @@ export interface paths {
     }
     options?: never
     head?: never
-    /** Change an item that you added */
+    /** Change a wish of your list, or your own suggestion */
     patch: {
       parameters: {
         query?: never
@@ -1465,7 +1666,9 @@ export interface paths {
     post: {
       parameters: {
         query?: never
-        header?: never
+        header?: {
+          "idempotency-key"?: string
+        }
         path: {
           id: string
         }
@@ -1519,7 +1722,7 @@ export interface paths {
       path?: never
       cookie?: never
     }
-    /** List your claims on all lists */
+    /** List your claims on all lists, but for received and cleared ones */
     get: {
       parameters: {
         query?: never
@@ -1637,6 +1840,96 @@ export interface paths {
     }
     trace?: never
   }
+  "/claims/{id}/clear": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    get?: never
+    put?: never
+    /** Take a removed wish or a past purchase off your To buy */
+    post: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        204: {
+          headers: {
+            [name: string]: unknown
+          }
+          content?: never
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/items/{id}/lapse": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    get?: never
+    put?: never
+    post?: never
+    /** Say that you have not bought an item whose claim lapsed */
+    delete: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        204: {
+          headers: {
+            [name: string]: unknown
+          }
+          content?: never
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
   "/items/{id}/comments": {
     parameters: {
       query?: never
@@ -1683,7 +1976,9 @@ export interface paths {
     post: {
       parameters: {
         query?: never
-        header?: never
+        header?: {
+          "idempotency-key"?: string
+        }
         path: {
           id: string
         }
@@ -1767,7 +2062,9 @@ export interface paths {
     post: {
       parameters: {
         query?: never
-        header?: never
+        header?: {
+          "idempotency-key"?: string
+        }
         path: {
           id: string
         }
@@ -1805,6 +2102,366 @@ export interface paths {
     patch?: never
     trace?: never
   }
+  "/groups": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    /** List your groups */
+    get: {
+      parameters: {
+        query?: never
+        header?: never
+        path?: never
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["GroupSummary"][]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    put?: never
+    /** Start a group */
+    post: {
+      parameters: {
+        query?: never
+        header?: {
+          "idempotency-key"?: string
+        }
+        path?: never
+        cookie?: never
+      }
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["GroupFieldsInput"]
+        }
+      }
+      responses: {
+        /** @description Default Response */
+        201: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Group"]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/groups/{id}": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    /** Open a group, with its members and the lists that you can open */
+    get: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Group"]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    put?: never
+    post?: never
+    /** Delete a group. Its members keep their lists */
+    delete: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        204: {
+          headers: {
+            [name: string]: unknown
+          }
+          content?: never
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    options?: never
+    head?: never
+    /** Rename a group */
+    patch: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["GroupChangeInput"]
+        }
+      }
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Group"]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    trace?: never
+  }
+  "/groups/{id}/members/{profileId}": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    get?: never
+    put?: never
+    post?: never
+    /** Remove a member, or leave */
+    delete: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+          profileId: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        204: {
+          headers: {
+            [name: string]: unknown
+          }
+          content?: never
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/lists/{id}/groups": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    /** List the groups that a list is, or could be, shared with */
+    get: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["ListGroup"][]
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    put?: never
+    post?: never
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/lists/{id}/groups/{groupId}": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    get?: never
+    /** Share a list with a group */
+    put: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+          groupId: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        204: {
+          headers: {
+            [name: string]: unknown
+          }
+          content?: never
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    post?: never
+    /** Stop sharing a list with a group */
+    delete: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+          groupId: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        204: {
+          headers: {
+            [name: string]: unknown
+          }
+          content?: never
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
   "/invites": {
     parameters: {
       query?: never
@@ -1812,11 +2469,11 @@ export interface paths {
       path?: never
       cookie?: never
     }
-    /** List the live invites to your list or exchange */
+    /** List the live invites to your list, group or exchange */
     get: {
       parameters: {
         query: {
-          targetType: "list" | "exchange"
+          targetType: "list" | "group" | "exchange"
           targetId: string
         }
         header?: never
@@ -1846,11 +2503,13 @@ export interface paths {
       }
     }
     put?: never
-    /** Create an invite to your list or exchange */
+    /** Create an invite to your list, group or exchange */
     post: {
       parameters: {
         query?: never
-        header?: never
+        header?: {
+          "idempotency-key"?: string
+        }
         path?: never
         cookie?: never
       }
@@ -1969,7 +2628,7 @@ export interface paths {
       path?: never
       cookie?: never
     }
-    /** Get an invite's list or exchange if you are already in it, or else null */
+    /** Get an invite's target if you are in it, also after the code has ended; or else null */
     get: {
       parameters: {
         query?: never
@@ -1988,6 +2647,53 @@ export interface paths {
           }
           content: {
             "application/json": components["schemas"]["InviteTarget"] | null
+          }
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
+    put?: never
+    post?: never
+    delete?: never
+    options?: never
+    head?: never
+    patch?: never
+    trace?: never
+  }
+  "/invites/{code}/kept-lists": {
+    parameters: {
+      query?: never
+      header?: never
+      path?: never
+      cookie?: never
+    }
+    /** List whom a group's kept lists are for, before you join it */
+    get: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          code: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["KeptList"][]
           }
         }
         /** @description Default Response */
@@ -2028,7 +2734,11 @@ export interface paths {
         }
         cookie?: never
       }
-      requestBody?: never
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["JoinInput"]
+        }
+      }
       responses: {
         /** @description Default Response */
         200: {
@@ -2098,7 +2808,9 @@ export interface paths {
     post: {
       parameters: {
         query?: never
-        header?: never
+        header?: {
+          "idempotency-key"?: string
+        }
         path?: never
         cookie?: never
       }
@@ -2175,7 +2887,36 @@ export interface paths {
     }
     put?: never
     post?: never
-    delete?: never
+    /** Delete an open or closed exchange */
+    delete: {
+      parameters: {
+        query?: never
+        header?: never
+        path: {
+          id: string
+        }
+        cookie?: never
+      }
+      requestBody?: never
+      responses: {
+        /** @description Default Response */
+        204: {
+          headers: {
+            [name: string]: unknown
+          }
+          content?: never
+        }
+        /** @description Default Response */
+        "4XX": {
+          headers: {
+            [name: string]: unknown
+          }
+          content: {
+            "application/json": components["schemas"]["Error"]
+          }
+        }
+      }
+    }
     options?: never
     head?: never
     /** Change an exchange */
@@ -2631,6 +3372,7 @@ export interface components {
     AssignmentInput: {
       receiver: components["schemas"]["PersonInput"]
       listId: string | null
+      isListShared: boolean
     }
     ClaimChangeInput: {
       qty?: number
@@ -2645,6 +3387,10 @@ export interface components {
       status: "reserved" | "purchased"
       giver: components["schemas"]["PersonInput"]
       isMine: boolean
+      /** @constant */
+      isPast?: true
+      /** @constant */
+      isCleared?: true
     }
     CodeAnswerInput: {
       email: string
@@ -2669,15 +3415,23 @@ export interface components {
         | "email_unverified"
         | "sign_up_closed"
         | "givers_only"
+        | "never_a_giver"
         | "owner_only"
+        | "maker_only"
+        | "founder_only"
         | "author_only"
         | "organizer_only"
         | "owner_cannot_leave"
+        | "founder_cannot_leave"
         | "organizer_cannot_leave"
         | "not_found"
         | "already_reserved"
         | "undo_purchase_first"
         | "item_removed"
+        | "item_received"
+        | "still_to_buy"
+        | "kept_list"
+        | "key_reused"
         | "order_outdated"
         | "limit_reached"
         | "photo_quota"
@@ -2701,12 +3455,20 @@ export interface components {
       fields?: {
         [key: string]: string
       }
+      id?: string
     }
     ExchangeChangeInput: {
       name?: string
       budget?: string
       currency?: string
       exchangeDate?: string | null
+    }
+    ExchangeMemberInput: {
+      id: string | null
+      displayName: string
+      /** Format: date-time */
+      joinedAt: string
+      hasList: boolean
     }
     ExchangeInput: {
       /** Format: uuid */
@@ -2721,7 +3483,7 @@ export interface components {
       organizer: components["schemas"]["PersonInput"]
       isOrganizer: boolean
       memberCount: number
-      members: components["schemas"]["PersonInput"][]
+      members: components["schemas"]["ExchangeMemberInput"][]
       linkedListId: string | null
     }
     ExchangeSummaryInput: {
@@ -2760,6 +3522,7 @@ export interface components {
       imageUrl: string | null
       thumbnailUrl: string | null
       sort: number
+      isReceived: boolean
       isSuggestion: boolean
       claims: components["schemas"]["ClaimInput"][]
       suggestedBy?: components["schemas"]["PersonInput"]
@@ -2767,7 +3530,12 @@ export interface components {
       /** @constant */
       isRemoved?: true
       /** @constant */
+      isPast?: true
+      /** @constant */
       mayBeBought?: true
+      /** @constant */
+      hasLapsed?: true
+      commentCount?: number
       history: components["schemas"]["HistoryEntryInput"][]
     }
     GiverItemInput: {
@@ -2786,6 +3554,7 @@ export interface components {
       imageUrl: string | null
       thumbnailUrl: string | null
       sort: number
+      isReceived: boolean
       isSuggestion: boolean
       claims: components["schemas"]["ClaimInput"][]
       suggestedBy?: components["schemas"]["PersonInput"]
@@ -2793,7 +3562,12 @@ export interface components {
       /** @constant */
       isRemoved?: true
       /** @constant */
+      isPast?: true
+      /** @constant */
       mayBeBought?: true
+      /** @constant */
+      hasLapsed?: true
+      commentCount?: number
     }
     GiverListInput: {
       /** Format: uuid */
@@ -2802,19 +3576,85 @@ export interface components {
       /** @enum {string} */
       occasion: "birthday" | "holiday" | "wedding" | "other"
       eventDate: string | null
+      forName: string | null
       owner: components["schemas"]["PersonInput"]
+      holders: components["schemas"]["PersonInput"][]
       itemCount: number
-      /** @constant */
-      role: "participant"
+      /** @enum {string} */
+      role: "keeper" | "participant"
       note: string | null
       items: components["schemas"]["GiverItemInput"][]
       isOnRoster: boolean
+      isLinked: boolean
+      isSecretGiver: boolean
       exchange: {
         /** Format: uuid */
         id: string
         budget: string
         currency: string
       } | null
+    }
+    GroupChangeInput: {
+      name?: string
+    }
+    GroupFieldsInput: {
+      name: string
+    }
+    GroupInput: {
+      /** Format: uuid */
+      id: string
+      name: string
+      founder: components["schemas"]["PersonInput"]
+      isFounder: boolean
+      memberCount: number
+      members: {
+        /** Format: uuid */
+        id: string
+        displayName: string
+        /** Format: date-time */
+        joinedAt: string
+      }[]
+      lists: (
+        | {
+            /** Format: uuid */
+            id: string
+            title: string
+            /** @enum {string} */
+            occasion: "birthday" | "holiday" | "wedding" | "other"
+            eventDate: string | null
+            forName: string | null
+            owner: components["schemas"]["PersonInput"]
+            holders: components["schemas"]["PersonInput"][]
+            itemCount: number
+            /** @constant */
+            role: "owner"
+          }
+        | {
+            /** Format: uuid */
+            id: string
+            title: string
+            /** @enum {string} */
+            occasion: "birthday" | "holiday" | "wedding" | "other"
+            eventDate: string | null
+            forName: string | null
+            owner: components["schemas"]["PersonInput"]
+            holders: components["schemas"]["PersonInput"][]
+            itemCount: number
+            /** @enum {string} */
+            role: "keeper" | "participant"
+            takenCount: number
+            purchasedCount: number
+            hasMyGift: boolean
+          }
+      )[]
+    }
+    GroupSummaryInput: {
+      /** Format: uuid */
+      id: string
+      name: string
+      founder: components["schemas"]["PersonInput"]
+      isFounder: boolean
+      memberCount: number
     }
     HistoryEntryInput: {
       /** Format: uuid */
@@ -2828,6 +3668,7 @@ export interface components {
         | "released"
         | "reservation_lost"
         | "purchase_lost"
+        | "reservation_lapsed"
       qty: number
       giver: components["schemas"]["PersonInput"]
       isMine: boolean
@@ -2836,9 +3677,11 @@ export interface components {
     }
     InvitePreviewInput: {
       /** @enum {string} */
-      targetType: "list" | "exchange"
+      targetType: "list" | "group" | "exchange"
       title: string
       ownerName: string
+      /** @enum {string} */
+      exchangeState?: "open" | "drawn" | "closed"
     }
     InviteInput: {
       code: string
@@ -2848,7 +3691,7 @@ export interface components {
     }
     InviteTargetInput: {
       /** @enum {string} */
-      targetType: "list" | "exchange"
+      targetType: "list" | "group" | "exchange"
       /** Format: uuid */
       targetId: string
     }
@@ -2861,6 +3704,7 @@ export interface components {
       /** @enum {string} */
       priority?: "low" | "normal" | "high"
       note?: string | null
+      isReceived?: boolean
     }
     ItemFieldsInput: {
       title: string
@@ -2872,8 +3716,22 @@ export interface components {
       priority?: "low" | "normal" | "high"
       note?: string | null
     }
+    JoinInput: {
+      skipListIds?: string[]
+    }
+    KeptListInput: {
+      /** Format: uuid */
+      id: string
+      forName: string
+    }
     LinkedListInput: {
       listId: string | null
+    }
+    ListAccessInput: {
+      /** Format: uuid */
+      listId: string
+      /** @enum {string} */
+      role: "owner" | "keeper" | "participant"
     }
     ListChangeInput: {
       title?: string
@@ -2882,12 +3740,37 @@ export interface components {
       eventDate?: string | null
       note?: string | null
     }
+    ListFieldsInput: {
+      title: string
+      /** @enum {string} */
+      occasion: "birthday" | "holiday" | "wedding" | "other"
+      eventDate?: string | null
+      note?: string | null
+    }
+    ListGroupInput: {
+      /** Format: uuid */
+      id: string
+      name: string
+      memberCount: number
+      isShared: boolean
+    }
+    ListHeadInput: {
+      /** Format: uuid */
+      id: string
+      title: string
+      /** @enum {string} */
+      occasion: "birthday" | "holiday" | "wedding" | "other"
+      eventDate: string | null
+      forName: string | null
+      owner: components["schemas"]["PersonInput"]
+      holders: components["schemas"]["PersonInput"][]
+    }
     MemberInput: {
       /** Format: uuid */
       id: string
       displayName: string
       /** @enum {string} */
-      role: "owner" | "participant"
+      role: "owner" | "keeper" | "participant"
       /** Format: date-time */
       joinedAt: string
     }
@@ -2912,11 +3795,10 @@ export interface components {
     }
     NewInviteInput: {
       /** @enum {string} */
-      targetType: "list" | "exchange"
+      targetType: "list" | "group" | "exchange"
       /** Format: uuid */
       targetId: string
-      /** @enum {number} */
-      days?: 1 | 14 | 30 | 180
+      days?: number
     }
     NewItemInput: {
       title: string
@@ -2937,9 +3819,17 @@ export interface components {
       occasion: "birthday" | "holiday" | "wedding" | "other"
       eventDate?: string | null
       note?: string | null
+      forName?: string | null
     }
     NewMessageInput: {
       body: string
+    }
+    NextOccasionInput: {
+      /** @enum {string} */
+      occasion: "birthday" | "holiday" | "wedding" | "other"
+      eventDate?: string | null
+      title?: string
+      receivedItemIds?: string[]
     }
     NotificationInput: {
       /** Format: uuid */
@@ -2949,15 +3839,39 @@ export interface components {
         | "item_changed"
         | "item_removed"
         | "comment_added"
+        | "item_received"
+        | "item_not_needed"
+        | "item_wanted_again"
+        | "reservation_lapsed"
         | "list_deleted"
         | "chat_message"
+        | "items_added"
+        | "list_shared"
+        | "claims_lost"
+        | "made_owner"
+        | "made_keeper"
+        | "reminder"
         | "exchange_drawn"
         | "exchange_reset"
+        | "exchange_changed"
         | "exchange_deleted"
         | "member_deleted"
         | "assignee_deleted"
+        | "assignee_linked"
         | "nudge"
       subject: string
+      listTitle: string | null
+      listFor: string[]
+      changes: (
+        | "title"
+        | "url"
+        | "price"
+        | "quantity"
+        | "note"
+        | "image"
+        | "budget"
+        | "date"
+      )[]
       listId: string | null
       itemId: string | null
       exchangeId: string | null
@@ -2982,22 +3896,21 @@ export interface components {
       status: "reserved" | "purchased"
       giver: components["schemas"]["PersonInput"]
       isMine: boolean
-      item: {
-        /** Format: uuid */
-        id: string
-        title: string
-        url: string | null
-        price: string | null
-        currency: string
-        isSuggestion: boolean
-        isRemoved: boolean
-      }
+      /** @constant */
+      isPast?: true
+      /** @constant */
+      isCleared?: true
+      item: components["schemas"]["GiverItemInput"]
       list: {
         /** Format: uuid */
         id: string
         title: string
+        /** @enum {string} */
+        occasion: "birthday" | "holiday" | "wedding" | "other"
         eventDate: string | null
+        forName: string | null
         owner: components["schemas"]["PersonInput"]
+        holders: components["schemas"]["PersonInput"][]
         canOpen: boolean
       }
     }
@@ -3017,6 +3930,7 @@ export interface components {
       imageUrl: string | null
       thumbnailUrl: string | null
       sort: number
+      isReceived: boolean
     }
     OwnerListInput: {
       /** Format: uuid */
@@ -3025,7 +3939,9 @@ export interface components {
       /** @enum {string} */
       occasion: "birthday" | "holiday" | "wedding" | "other"
       eventDate: string | null
+      forName: string | null
       owner: components["schemas"]["PersonInput"]
+      holders: components["schemas"]["PersonInput"][]
       itemCount: number
       /** @constant */
       role: "owner"
@@ -3052,6 +3968,10 @@ export interface components {
       needsName: boolean
       email: string
       notifications: components["schemas"]["NotificationSettingsInput"]
+    }
+    PromotionInput: {
+      /** @enum {string} */
+      role: "owner" | "keeper"
     }
     ProviderInput: {
       id: string
@@ -3094,6 +4014,7 @@ export interface components {
     Assignment: {
       receiver: components["schemas"]["Person"]
       listId: string | null
+      isListShared: boolean
     }
     ClaimChange: {
       qty?: number
@@ -3108,6 +4029,10 @@ export interface components {
       status: "reserved" | "purchased"
       giver: components["schemas"]["Person"]
       isMine: boolean
+      /** @constant */
+      isPast?: true
+      /** @constant */
+      isCleared?: true
     }
     CodeAnswer: {
       email: string
@@ -3132,15 +4057,23 @@ export interface components {
         | "email_unverified"
         | "sign_up_closed"
         | "givers_only"
+        | "never_a_giver"
         | "owner_only"
+        | "maker_only"
+        | "founder_only"
         | "author_only"
         | "organizer_only"
         | "owner_cannot_leave"
+        | "founder_cannot_leave"
         | "organizer_cannot_leave"
         | "not_found"
         | "already_reserved"
         | "undo_purchase_first"
         | "item_removed"
+        | "item_received"
+        | "still_to_buy"
+        | "kept_list"
+        | "key_reused"
         | "order_outdated"
         | "limit_reached"
         | "photo_quota"
@@ -3164,12 +4097,20 @@ export interface components {
       fields?: {
         [key: string]: string
       }
+      id?: string
     }
     ExchangeChange: {
       name?: string
       budget?: string
       currency?: string
       exchangeDate?: string | null
+    }
+    ExchangeMember: {
+      id: string | null
+      displayName: string
+      /** Format: date-time */
+      joinedAt: string
+      hasList: boolean
     }
     Exchange: {
       /** Format: uuid */
@@ -3184,7 +4125,7 @@ export interface components {
       organizer: components["schemas"]["Person"]
       isOrganizer: boolean
       memberCount: number
-      members: components["schemas"]["Person"][]
+      members: components["schemas"]["ExchangeMember"][]
       linkedListId: string | null
     }
     ExchangeSummary: {
@@ -3223,6 +4164,7 @@ export interface components {
       imageUrl: string | null
       thumbnailUrl: string | null
       sort: number
+      isReceived: boolean
       isSuggestion: boolean
       claims: components["schemas"]["Claim"][]
       suggestedBy?: components["schemas"]["Person"]
@@ -3230,7 +4172,12 @@ export interface components {
       /** @constant */
       isRemoved?: true
       /** @constant */
+      isPast?: true
+      /** @constant */
       mayBeBought?: true
+      /** @constant */
+      hasLapsed?: true
+      commentCount?: number
       history: components["schemas"]["HistoryEntry"][]
     }
     GiverItem: {
@@ -3249,6 +4196,7 @@ export interface components {
       imageUrl: string | null
       thumbnailUrl: string | null
       sort: number
+      isReceived: boolean
       isSuggestion: boolean
       claims: components["schemas"]["Claim"][]
       suggestedBy?: components["schemas"]["Person"]
@@ -3256,7 +4204,12 @@ export interface components {
       /** @constant */
       isRemoved?: true
       /** @constant */
+      isPast?: true
+      /** @constant */
       mayBeBought?: true
+      /** @constant */
+      hasLapsed?: true
+      commentCount?: number
     }
     GiverList: {
       /** Format: uuid */
@@ -3265,19 +4218,85 @@ export interface components {
       /** @enum {string} */
       occasion: "birthday" | "holiday" | "wedding" | "other"
       eventDate: string | null
+      forName: string | null
       owner: components["schemas"]["Person"]
+      holders: components["schemas"]["Person"][]
       itemCount: number
-      /** @constant */
-      role: "participant"
+      /** @enum {string} */
+      role: "keeper" | "participant"
       note: string | null
       items: components["schemas"]["GiverItem"][]
       isOnRoster: boolean
+      isLinked: boolean
+      isSecretGiver: boolean
       exchange: {
         /** Format: uuid */
         id: string
         budget: string
         currency: string
       } | null
+    }
+    GroupChange: {
+      name?: string
+    }
+    GroupFields: {
+      name: string
+    }
+    Group: {
+      /** Format: uuid */
+      id: string
+      name: string
+      founder: components["schemas"]["Person"]
+      isFounder: boolean
+      memberCount: number
+      members: {
+        /** Format: uuid */
+        id: string
+        displayName: string
+        /** Format: date-time */
+        joinedAt: string
+      }[]
+      lists: (
+        | {
+            /** Format: uuid */
+            id: string
+            title: string
+            /** @enum {string} */
+            occasion: "birthday" | "holiday" | "wedding" | "other"
+            eventDate: string | null
+            forName: string | null
+            owner: components["schemas"]["Person"]
+            holders: components["schemas"]["Person"][]
+            itemCount: number
+            /** @constant */
+            role: "owner"
+          }
+        | {
+            /** Format: uuid */
+            id: string
+            title: string
+            /** @enum {string} */
+            occasion: "birthday" | "holiday" | "wedding" | "other"
+            eventDate: string | null
+            forName: string | null
+            owner: components["schemas"]["Person"]
+            holders: components["schemas"]["Person"][]
+            itemCount: number
+            /** @enum {string} */
+            role: "keeper" | "participant"
+            takenCount: number
+            purchasedCount: number
+            hasMyGift: boolean
+          }
+      )[]
+    }
+    GroupSummary: {
+      /** Format: uuid */
+      id: string
+      name: string
+      founder: components["schemas"]["Person"]
+      isFounder: boolean
+      memberCount: number
     }
     HistoryEntry: {
       /** Format: uuid */
@@ -3291,6 +4310,7 @@ export interface components {
         | "released"
         | "reservation_lost"
         | "purchase_lost"
+        | "reservation_lapsed"
       qty: number
       giver: components["schemas"]["Person"]
       isMine: boolean
@@ -3299,9 +4319,11 @@ export interface components {
     }
     InvitePreview: {
       /** @enum {string} */
-      targetType: "list" | "exchange"
+      targetType: "list" | "group" | "exchange"
       title: string
       ownerName: string
+      /** @enum {string} */
+      exchangeState?: "open" | "drawn" | "closed"
     }
     Invite: {
       code: string
@@ -3311,7 +4333,7 @@ export interface components {
     }
     InviteTarget: {
       /** @enum {string} */
-      targetType: "list" | "exchange"
+      targetType: "list" | "group" | "exchange"
       /** Format: uuid */
       targetId: string
     }
@@ -3324,6 +4346,7 @@ export interface components {
       /** @enum {string} */
       priority?: "low" | "normal" | "high"
       note?: unknown | null
+      isReceived?: boolean
     }
     ItemFields: {
       title: string
@@ -3335,8 +4358,22 @@ export interface components {
       priority?: "low" | "normal" | "high"
       note?: unknown | null
     }
+    Join: {
+      skipListIds?: string[]
+    }
+    KeptList: {
+      /** Format: uuid */
+      id: string
+      forName: string
+    }
     LinkedList: {
       listId: string | null
+    }
+    ListAccess: {
+      /** Format: uuid */
+      listId: string
+      /** @enum {string} */
+      role: "owner" | "keeper" | "participant"
     }
     ListChange: {
       title?: string
@@ -3345,12 +4382,37 @@ export interface components {
       eventDate?: string | null
       note?: unknown | null
     }
+    ListFields: {
+      title: string
+      /** @enum {string} */
+      occasion: "birthday" | "holiday" | "wedding" | "other"
+      eventDate?: string | null
+      note?: unknown | null
+    }
+    ListGroup: {
+      /** Format: uuid */
+      id: string
+      name: string
+      memberCount: number
+      isShared: boolean
+    }
+    ListHead: {
+      /** Format: uuid */
+      id: string
+      title: string
+      /** @enum {string} */
+      occasion: "birthday" | "holiday" | "wedding" | "other"
+      eventDate: string | null
+      forName: string | null
+      owner: components["schemas"]["Person"]
+      holders: components["schemas"]["Person"][]
+    }
     Member: {
       /** Format: uuid */
       id: string
       displayName: string
       /** @enum {string} */
-      role: "owner" | "participant"
+      role: "owner" | "keeper" | "participant"
       /** Format: date-time */
       joinedAt: string
     }
@@ -3375,11 +4437,10 @@ export interface components {
     }
     NewInvite: {
       /** @enum {string} */
-      targetType: "list" | "exchange"
+      targetType: "list" | "group" | "exchange"
       /** Format: uuid */
       targetId: string
-      /** @enum {number} */
-      days?: 1 | 14 | 30 | 180
+      days?: number
     }
     NewItem: {
       title: string
@@ -3400,9 +4461,17 @@ export interface components {
       occasion: "birthday" | "holiday" | "wedding" | "other"
       eventDate?: string | null
       note?: unknown | null
+      forName?: string | null
     }
     NewMessage: {
       body: string
+    }
+    NextOccasion: {
+      /** @enum {string} */
+      occasion: "birthday" | "holiday" | "wedding" | "other"
+      eventDate?: string | null
+      title?: string
+      receivedItemIds?: string[]
     }
     Notification: {
       /** Format: uuid */
@@ -3412,15 +4481,39 @@ export interface components {
         | "item_changed"
         | "item_removed"
         | "comment_added"
+        | "item_received"
+        | "item_not_needed"
+        | "item_wanted_again"
+        | "reservation_lapsed"
         | "list_deleted"
         | "chat_message"
+        | "items_added"
+        | "list_shared"
+        | "claims_lost"
+        | "made_owner"
+        | "made_keeper"
+        | "reminder"
         | "exchange_drawn"
         | "exchange_reset"
+        | "exchange_changed"
         | "exchange_deleted"
         | "member_deleted"
         | "assignee_deleted"
+        | "assignee_linked"
         | "nudge"
       subject: string
+      listTitle: string | null
+      listFor: string[]
+      changes: (
+        | "title"
+        | "url"
+        | "price"
+        | "quantity"
+        | "note"
+        | "image"
+        | "budget"
+        | "date"
+      )[]
       listId: string | null
       itemId: string | null
       exchangeId: string | null
@@ -3445,22 +4538,21 @@ export interface components {
       status: "reserved" | "purchased"
       giver: components["schemas"]["Person"]
       isMine: boolean
-      item: {
-        /** Format: uuid */
-        id: string
-        title: string
-        url: string | null
-        price: string | null
-        currency: string
-        isSuggestion: boolean
-        isRemoved: boolean
-      }
+      /** @constant */
+      isPast?: true
+      /** @constant */
+      isCleared?: true
+      item: components["schemas"]["GiverItem"]
       list: {
         /** Format: uuid */
         id: string
         title: string
+        /** @enum {string} */
+        occasion: "birthday" | "holiday" | "wedding" | "other"
         eventDate: string | null
+        forName: string | null
         owner: components["schemas"]["Person"]
+        holders: components["schemas"]["Person"][]
         canOpen: boolean
       }
     }
@@ -3480,6 +4572,7 @@ export interface components {
       imageUrl: string | null
       thumbnailUrl: string | null
       sort: number
+      isReceived: boolean
     }
     OwnerList: {
       /** Format: uuid */
@@ -3488,7 +4581,9 @@ export interface components {
       /** @enum {string} */
       occasion: "birthday" | "holiday" | "wedding" | "other"
       eventDate: string | null
+      forName: string | null
       owner: components["schemas"]["Person"]
+      holders: components["schemas"]["Person"][]
       itemCount: number
       /** @constant */
       role: "owner"
@@ -3515,6 +4610,10 @@ export interface components {
       needsName: boolean
       email: string
       notifications: components["schemas"]["NotificationSettings"]
+    }
+    Promotion: {
+      /** @enum {string} */
+      role: "owner" | "keeper"
     }
     Provider: {
       id: string

@@ -163,17 +163,18 @@ describe("when the owner", () => {
   })
 
   test.each([
-    [{ title: "Cup" }, 1],
-    [{ url: "shop.example/cup" }, 1],
-    [{ price: "5" }, 1],
-    [{ quantity: 2 }, 1],
-    [{ note: "Blue", priority: "high", title: "Mug" }, 0],
-  ])("changes %j, the claimant gets %i entries", async (change, count) => {
+    [{ title: "Cup" }, ["title"]],
+    [{ url: "shop.example/cup" }, ["url"]],
+    [{ price: "5", quantity: 2 }, ["price", "quantity"]],
+    [{ note: "Size L" }, ["note"]],
+    [{ priority: "high", title: "Mug" }, null],
+  ])("changes %j, the claimant is told of %j", async (change, changes) => {
     const { anna, ben, clara, item } = await family(server)
     await ben.post(`/items/${item.id}/claims`)
     await anna.patch(`/items/${item.id}`, change)
+    const entry = { kind: "item_changed", itemId: item.id, changes }
     expect(await ben.get("/notifications")).toMatchObject(
-      Array(count).fill({ kind: "item_changed", itemId: item.id })
+      changes ? [{ ...entry, listTitle: "Birthday", listFor: ["Anna"] }] : []
     )
     expect(await clara.get("/notifications")).toEqual([])
   })

@@ -29,7 +29,7 @@ test("an invite lasts 14 days, or a chosen preset", async () => {
     expect(url).toBe(`https://gifts.example/join/${code}`)
     expect((Date.parse(expiresAt) - Date.now()) / DAY).toBeCloseTo(expected, 2)
   }
-  expect(await anna.outcome("POST", "/invites", { ...target, days: 2 })).toBe(
+  expect(await anna.outcome("POST", "/invites", { ...target, days: 731 })).toBe(
     "400 invalid_input"
   )
   expect(

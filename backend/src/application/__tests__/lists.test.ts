@@ -148,7 +148,7 @@ describe("suggestions", () => {
     await server.sqlAs(
       ben,
       "insert into items (list_id, title, currency) select $1, 'Idea', 'EUR' from generate_series(1, $2::int)",
-      [list.id, LIMITS.itemsPerAuthor]
+      [list.id, LIMITS.wishesPerList]
     )
     const body = { listId: list.id, title: "One more" }
     expect(await ben.outcome("POST", "/items", body)).toBe("409 limit_reached")

@@ -4,6 +4,7 @@ import {
   listen,
   onlyInOrder,
   shareList,
+  signUp,
   signUpAll,
   startExchange,
 } from "../../__tests__/support/client"
@@ -67,6 +68,7 @@ test("the assignment opens the list without a seat on its roster", async () => {
   expect(await sam.get(`${exchange.path}/assignment`)).toEqual({
     receiver: { id: anna.id, displayName: "Anna" },
     listId: list.id,
+    isListShared: false,
   })
   expect(await sam.get(path)).toMatchObject({
     role: "participant",
@@ -106,10 +108,32 @@ test("someone also on the roster gives in secret and talks by name", async () =>
     chat: sam,
   })
 
+  // Claims that outlasted the seat would tell that the draw keeps the list open.
   await world.anna.delete(`${world.path}/members/${sam.id}`)
-  expect((await world.sam.get(world.path)).items[0].claims).toMatchObject([
-    { giver: SECRET, isMine: true },
-  ])
+  expect(await world.sam.get(world.path)).toMatchObject({
+    isOnRoster: false,
+    items: [{ claims: [], mayBeBought: true, hasLapsed: true }, {}],
+  })
+})
+
+test("every member gives in secret on a linked list, and nobody else does", async () => {
+  const { olga, anna, item, list, path } = await drawn()
+  const guest = await signUp(server, "Guest")
+  await invite(anna, "list", list.id, [guest])
+  await olga.post(`/items/${item.id}/claims`)
+  await guest.post("/items", { listId: list.id, title: "Scarf" })
+
+  const forGuest = await guest.get(path)
+  expect(forGuest).toMatchObject({
+    isLinked: true,
+    isSecretGiver: false,
+    items: [{ claims: [{ giver: SECRET }] }, { suggestedBy: { id: guest.id } }],
+  })
+  expect(JSON.stringify(forGuest)).not.toContain(olga.id)
+  expect(await olga.get(path)).toMatchObject({
+    isSecretGiver: true,
+    exchange: null,
+  })
 })
 
 test("a claim made before the draw keeps its name, in the history too", async () => {

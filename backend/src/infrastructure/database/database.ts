@@ -18,8 +18,9 @@ const DEADLOCK_RETRIES = 2
 
 function translate(error: unknown): unknown {
   if (error instanceof Refusal) return error
-  const { code, message } = error as pg.DatabaseError
-  if (code === REFUSED) return new Refusal(message as ErrorCode)
+  const { code, message, detail } = error as pg.DatabaseError
+  if (code === REFUSED)
+    return new Refusal(message as ErrorCode, detail || undefined)
   if (LOST_A_RACE.test(`${code} ${message}`)) return new Refusal("not_found")
   if (UNREACHABLE.test(`${code} ${message}`)) return new Refusal("unavailable")
   return error

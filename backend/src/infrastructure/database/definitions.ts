@@ -1,6 +1,7 @@
 import { hash } from "node:crypto"
 import fs from "node:fs"
 import path from "node:path"
+import { FORMER_MEMBER, LIMITS, SECRET_GIVER } from "@wishlist/contract"
 import type pg from "pg"
 import { SQL_DIR } from "../../paths"
 
@@ -12,6 +13,14 @@ export type Edition = { edition: number; checksum: string }
 export type Definitions = Edition & { sql: string }
 
 export const EDITION_PATH = path.join(SQL_DIR, "edition.json")
+
+/** What the files take from the contract, as `{{NAME}}`. */
+const CONSTANTS = new Map<string, string | number>([
+  ...Object.entries({ FORMER_MEMBER, SECRET_GIVER }),
+  ...Object.entries(LIMITS).map(
+    ([name, limit]) => [`LIMITS.${name}`, limit] as const
+  ),
+])
 
 function forEachTable(statements: string): string {
   return `do $$
@@ -47,6 +56,10 @@ export function readDefinitions(): Definitions {
     .map((name) => fs.readFileSync(path.join(SQL_DIR, name), "utf8"))
     .join("\n")
     .replaceAll("\r\n", "\n")
+    .replace(
+      /{{([\w.]+)}}/g,
+      (text, name: string) => `${CONSTANTS.get(name) ?? text}`
+    )
   const { edition } = JSON.parse(
     fs.readFileSync(EDITION_PATH, "utf8")
   ) as Edition

@@ -55,6 +55,12 @@ describe("events", () => {
       topic: `item:${item.id}`,
       message: { isMine: false },
     })
+    for (const topic of [`list:${list.id}`, `item:${item.id}`]) {
+      expect(await line.take("item.changed")).toMatchObject({
+        topic,
+        item: { commentCount: 1 },
+      })
+    }
     expect(await line.take("notification.added")).toMatchObject({
       notification: { kind: "comment_added" },
     })
@@ -88,6 +94,7 @@ describe("events", () => {
     expect(await bens.drain()).toMatchObject([
       { item: { isRemoved: true } },
       { type: "comment.added" },
+      { item: { commentCount: 1 } },
     ])
     expect(await claras.drain()).toMatchObject([
       { type: "item.changed", item: null },

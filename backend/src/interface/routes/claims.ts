@@ -4,10 +4,12 @@ import {
   ownClaimSchema,
 } from "@wishlist/contract"
 import { z } from "zod"
-import { requireItemGiver } from "../../application/access"
+import { requireItem } from "../../application/access"
 import {
   changeClaim,
   claimItem,
+  clearClaim,
+  dismissLapse,
   listOwnClaims,
   releaseClaim,
 } from "../../application/claims"
@@ -22,9 +24,10 @@ export const claimRoutes: Route[] = [
     body: claimChangeSchema,
     reply: claimSchema,
     statuses: [201, 200],
-    earlyRefusal: (tables, { id }) => requireItemGiver(tables, id),
-    async handle({ caller, params, body, reply }) {
-      const { isNew, claim } = await claimItem(caller, params.id, body)
+    takesKey: true,
+    earlyRefusal: (tables, { id }) => requireItem(tables, id, "give"),
+    async handle({ caller, params, body, intent, reply }) {
+      const { isNew, claim } = await claimItem(caller, params.id, body, intent)
       reply.code(isNew ? 201 : 200)
       return claim
     },
@@ -32,7 +35,7 @@ export const claimRoutes: Route[] = [
   route({
     method: "GET",
     url: "/claims",
-    summary: "List your claims on all lists",
+    summary: "List your claims on all lists, but for received and cleared ones",
     reply: z.array(ownClaimSchema),
     handle: ({ caller }) => listOwnClaims(caller),
   }),
@@ -51,5 +54,19 @@ export const claimRoutes: Route[] = [
     summary: "Release your reservation",
     params: byId,
     handle: ({ caller, params }) => releaseClaim(caller, params.id),
+  }),
+  route({
+    method: "POST",
+    url: "/claims/:id/clear",
+    summary: "Take a removed wish or a past purchase off your To buy",
+    params: byId,
+    handle: ({ caller, params }) => clearClaim(caller, params.id),
+  }),
+  route({
+    method: "DELETE",
+    url: "/items/:id/lapse",
+    summary: "Say that you have not bought an item whose claim lapsed",
+    params: byId,
+    handle: ({ caller, params }) => dismissLapse(caller, params.id),
   }),
 ]

@@ -22,6 +22,7 @@ import {
 import {
   changeExchange,
   createExchange,
+  discardExchange,
   linkList,
   openExchange,
   removeExchangeMember,
@@ -44,7 +45,8 @@ export const exchangeRoutes: Route[] = [
     body: newExchangeSchema,
     reply: exchangeSchema,
     statuses: [201],
-    handle: ({ caller, body }) => createExchange(caller, body),
+    takesKey: true,
+    handle: ({ caller, body, intent }) => createExchange(caller, body, intent),
   }),
   route({
     method: "GET",
@@ -64,6 +66,13 @@ export const exchangeRoutes: Route[] = [
     earlyRefusal: (tables, { id }) => requireOrganizer(tables, id),
     handle: ({ caller, params, body }) =>
       changeExchange(caller, params.id, body),
+  }),
+  route({
+    method: "DELETE",
+    url: "/exchanges/:id",
+    summary: "Delete an open or closed exchange",
+    params: byId,
+    handle: ({ caller, params }) => discardExchange(caller, params.id),
   }),
   route({
     method: "DELETE",

@@ -2,6 +2,7 @@ import type { Route } from "../route"
 import { accountRoutes } from "./account"
 import { claimRoutes } from "./claims"
 import { exchangeRoutes } from "./exchanges"
+import { groupRoutes } from "./groups"
 import { inviteRoutes } from "./invites"
 import { itemRoutes } from "./items"
 import { listRoutes } from "./lists"
@@ -15,6 +16,7 @@ export const ROUTES: Route[] = [
   ...itemRoutes,
   ...claimRoutes,
   ...messageRoutes,
+  ...groupRoutes,
   ...inviteRoutes,
   ...exchangeRoutes,
 ]

@@ -2,6 +2,8 @@ import {
   invitePreviewSchema,
   inviteSchema,
   inviteTargetSchema,
+  joinSchema,
+  keptListSchema,
   newInviteSchema,
 } from "@wishlist/contract"
 import { z } from "zod"
@@ -9,6 +11,7 @@ import {
   acceptInvite,
   issueInvite,
   findJoinedTarget,
+  keptListsBehind,
   listInvites,
   previewInvite,
   withdrawInvite,
@@ -21,7 +24,7 @@ export const inviteRoutes: Route[] = [
   route({
     method: "GET",
     url: "/invites",
-    summary: "List the live invites to your list or exchange",
+    summary: "List the live invites to your list, group or exchange",
     query: inviteTargetSchema,
     reply: z.array(inviteSchema),
     handle: ({ services, caller, query }) =>
@@ -30,11 +33,13 @@ export const inviteRoutes: Route[] = [
   route({
     method: "POST",
     url: "/invites",
-    summary: "Create an invite to your list or exchange",
+    summary: "Create an invite to your list, group or exchange",
     body: newInviteSchema,
     reply: inviteSchema,
     statuses: [201],
-    handle: ({ services, caller, body }) => issueInvite(services, caller, body),
+    takesKey: true,
+    handle: ({ services, caller, body, intent }) =>
+      issueInvite(services, caller, body, intent),
   }),
   route({
     method: "GET",
@@ -54,20 +59,30 @@ export const inviteRoutes: Route[] = [
     method: "GET",
     url: "/invites/:code/target",
     summary:
-      "Get an invite's list or exchange if you are already in it, or else null",
+      "Get an invite's target if you are in it, also after the code has ended; or else null",
     params: byCode,
     reply: inviteTargetSchema.nullable(),
     handle: ({ services, caller, params }) =>
       findJoinedTarget(services, caller, params.code),
   }),
   route({
+    method: "GET",
+    url: "/invites/:code/kept-lists",
+    summary: "List whom a group's kept lists are for, before you join it",
+    params: byCode,
+    reply: z.array(keptListSchema),
+    handle: ({ services, caller, params }) =>
+      keptListsBehind(services, caller, params.code),
+  }),
+  route({
     method: "POST",
     url: "/invites/:code/join",
     summary: "Join with an invite",
     params: byCode,
+    body: joinSchema,
     reply: inviteTargetSchema,
-    handle: ({ services, caller, params }) =>
-      acceptInvite(services, caller, params.code),
+    handle: ({ services, caller, params, body }) =>
+      acceptInvite(services, caller, params.code, body.skipListIds),
   }),
   route({
     method: "DELETE",

@@ -2,13 +2,16 @@ import {
   itemChangeSchema,
   itemDetailSchema,
   LIMITS,
+  listItemSchema,
+  manyItemsSchema,
   newItemSchema,
 } from "@wishlist/contract"
 import { z } from "zod"
-import { requireAuthor } from "../../application/access"
+import { requireItem, requireList } from "../../application/access"
 import { readImage, setImage } from "../../application/images"
 import {
   addItem,
+  addItems,
   changeItem,
   openItem,
   removeItem,
@@ -39,11 +42,26 @@ export const itemRoutes: Route[] = [
   route({
     method: "POST",
     url: "/items",
-    summary: "Add a wish or, as a giver, a suggestion",
+    summary: "Add a wish or, as a participant, a suggestion",
     body: newItemSchema,
     reply: itemDetailSchema,
     statuses: [201],
-    handle: ({ caller, body }) => addItem(caller, body),
+    takesKey: true,
+    handle: ({ caller, body, intent }) => addItem(caller, body, intent),
+  }),
+  route({
+    method: "POST",
+    url: "/lists/:id/items",
+    summary: "Add many items, all or none",
+    params: byId,
+    body: manyItemsSchema,
+    bodyLimit: LIMITS.manyItemsBytes,
+    reply: z.array(listItemSchema),
+    statuses: [201],
+    takesKey: true,
+    earlyRefusal: (tables, { id }) => requireList(tables, id, "see"),
+    handle: ({ caller, params, body, intent }) =>
+      addItems(caller, params.id, body, intent),
   }),
   route({
     method: "GET",
@@ -56,17 +74,17 @@ export const itemRoutes: Route[] = [
   route({
     method: "PATCH",
     url: "/items/:id",
-    summary: "Change an item that you added",
+    summary: "Change a wish of your list, or your own suggestion",
     params: byId,
     body: itemChangeSchema,
     reply: itemDetailSchema,
-    earlyRefusal: (tables, { id }) => requireAuthor(tables, id),
+    earlyRefusal: (tables, { id }) => requireItem(tables, id, "edit"),
     handle: ({ caller, params, body }) => changeItem(caller, params.id, body),
   }),
   route({
     method: "DELETE",
     url: "/items/:id",
-    summary: "Remove an item that you added",
+    summary: "Remove a wish of your list, or your own suggestion",
     params: byId,
     handle: ({ caller, params }) => removeItem(caller, params.id),
   }),
@@ -78,7 +96,7 @@ export const itemRoutes: Route[] = [
     consumes: "image",
     bodyLimit: LIMITS.imageBytes,
     reply: itemDetailSchema,
-    earlyRefusal: (tables, { id }) => requireAuthor(tables, id),
+    earlyRefusal: (tables, { id }) => requireItem(tables, id, "edit"),
     handle: async ({ services, caller, params, body }) =>
       setImage(
         caller,

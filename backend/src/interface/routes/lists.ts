@@ -1,22 +1,31 @@
 import {
+  listAccessSchema,
   listChangeSchema,
   listDetailSchema,
   listSummarySchema,
   memberSchema,
   newListSchema,
+  nextOccasionSchema,
   orderSchema,
+  promotionSchema,
 } from "@wishlist/contract"
 import { z } from "zod"
-import { requireListOwner } from "../../application/access"
+import { requireList } from "../../application/access"
 import {
-  changeList,
   addWishList,
+  changeList,
   discardList,
+  listAccess,
   openList,
   reorderList,
+  startNextOccasion,
   summarizeLists,
 } from "../../application/lists"
-import { listMembers, removeMember } from "../../application/members"
+import {
+  listMembers,
+  promoteMember,
+  removeMember,
+} from "../../application/members"
 import { byId, byMember, route, type Route } from "../route"
 
 export const listRoutes: Route[] = [
@@ -28,13 +37,21 @@ export const listRoutes: Route[] = [
     handle: ({ caller }) => summarizeLists(caller),
   }),
   route({
+    method: "GET",
+    url: "/access",
+    summary: "List every list that you can open, also through a draw",
+    reply: z.array(listAccessSchema),
+    handle: ({ caller }) => listAccess(caller),
+  }),
+  route({
     method: "POST",
     url: "/lists",
-    summary: "Create a list",
+    summary: "Create a list, for yourself or for someone else",
     body: newListSchema,
     reply: listDetailSchema,
     statuses: [201],
-    handle: ({ caller, body }) => addWishList(caller, body),
+    takesKey: true,
+    handle: ({ caller, body, intent }) => addWishList(caller, body, intent),
   }),
   route({
     method: "GET",
@@ -51,7 +68,7 @@ export const listRoutes: Route[] = [
     params: byId,
     body: listChangeSchema,
     reply: listDetailSchema,
-    earlyRefusal: (tables, { id }) => requireListOwner(tables, id),
+    earlyRefusal: (tables, { id }) => requireList(tables, id, "edit"),
     handle: ({ caller, params, body }) => changeList(caller, params.id, body),
   }),
   route({
@@ -67,9 +84,21 @@ export const listRoutes: Route[] = [
     summary: "Put a list's wishes in a new order",
     params: byId,
     body: orderSchema,
-    earlyRefusal: (tables, { id }) => requireListOwner(tables, id),
+    earlyRefusal: (tables, { id }) => requireList(tables, id, "edit"),
     handle: ({ caller, params, body }) =>
       reorderList(caller, params.id, body.itemIds),
+  }),
+  route({
+    method: "POST",
+    url: "/lists/:id/next",
+    summary: "Move a list on to its next occasion",
+    params: byId,
+    body: nextOccasionSchema,
+    reply: listDetailSchema,
+    takesKey: true,
+    earlyRefusal: (tables, { id }) => requireList(tables, id, "edit"),
+    handle: ({ caller, params, body, intent }) =>
+      startNextOccasion(caller, params.id, body, intent),
   }),
   route({
     method: "GET",
@@ -78,6 +107,17 @@ export const listRoutes: Route[] = [
     params: byId,
     reply: z.array(memberSchema),
     handle: ({ caller, params }) => listMembers(caller, params.id),
+  }),
+  route({
+    method: "PATCH",
+    url: "/lists/:id/members/:profileId",
+    summary: "Make a participant a co-owner or co-keeper",
+    params: byMember,
+    body: promotionSchema,
+    reply: memberSchema,
+    earlyRefusal: (tables, { id }) => requireList(tables, id, "make"),
+    handle: ({ caller, params, body }) =>
+      promoteMember(caller, params.id, params.profileId, body),
   }),
   route({
     method: "DELETE",

@@ -37,9 +37,10 @@ function threadRoutes(
       body: newMessageSchema,
       reply: messageSchema,
       statuses: [201],
+      takesKey: true,
       earlyRefusal: (tables, { id }) => requireThread(tables, { kind, id }),
-      handle: ({ caller, params, body }) =>
-        postMessage(caller, { kind, id: params.id }, body.body),
+      handle: ({ caller, params, body, intent }) =>
+        postMessage(caller, { kind, id: params.id }, body.body, intent),
     }),
   ]
 }

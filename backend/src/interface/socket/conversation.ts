@@ -8,7 +8,7 @@ import {
 import type { WebSocket } from "ws"
 import { identifySession } from "../../application/accounts"
 import { scopeOfTopic } from "../../application/live"
-import type { Caller, Services } from "../../application/ports"
+import type { Services } from "../../application/ports"
 import { Refusal } from "../../domain/refusal"
 import type { Hub } from "./hub"
 import { Listener } from "./listener"
@@ -30,7 +30,7 @@ export function converse(
   { database, rateLimitScale }: Services,
   hub: Hub
 ): void {
-  let signedIn: { listener: Listener; caller: Caller } | undefined
+  let listener: Listener | undefined
   let previous = Promise.resolve()
   let minute = { endsAt: 0, frames: 0 }
   const authTimer = setTimeout(
@@ -50,39 +50,31 @@ export function converse(
     ) {
       return socket.close(CLOSE_CODES.overLimit)
     }
-    signedIn = {
-      listener: new Listener(socket, session.id, session.profileId),
-      caller,
-    }
-    hub.add(signedIn.listener)
-    signedIn.listener.send({ type: "ready" })
+    listener = new Listener(socket, caller, session.id, session.profileId)
+    hub.add(listener)
+    listener.send({ type: "ready" })
   }
 
-  async function subscribe(
-    listener: Listener,
-    caller: Caller,
-    topic: Topic
-  ): Promise<void> {
+  async function subscribe(listener: Listener, topic: Topic): Promise<void> {
     const hasRoom =
       listener.topics.has(topic) ||
       listener.topics.size < LIMITS.subscriptionsPerSocket
-    const scope = hasRoom ? await scopeOfTopic(caller, topic) : null
+    const scope = hasRoom ? await scopeOfTopic(listener.caller, topic) : null
     if (scope) hub.subscribe(listener, topic, scope)
     listener.send({ type: scope ? "subscribed" : "denied", topic })
   }
 
   async function answer(frame: ClientFrame | undefined): Promise<void> {
     if (socket.readyState !== socket.OPEN) return
-    if (!signedIn)
+    if (!listener)
       return frame?.type === "auth"
         ? signIn(frame.token)
         : socket.close(CLOSE_CODES.signedOut)
-    const { listener, caller } = signedIn
     switch (frame?.type) {
       case "subscribe":
-        return subscribe(listener, caller, frame.topic as Topic)
+        return subscribe(listener, frame.topic as Topic)
       case "unsubscribe":
-        return hub.unsubscribe(listener, frame.topic)
+        return hub.unsubscribe(listener, frame.topic as Topic)
       case "ping":
         return listener.send({ type: "pong" })
       default:
@@ -104,6 +96,6 @@ export function converse(
   })
   socket.on("close", () => {
     clearTimeout(authTimer)
-    if (signedIn) hub.remove(signedIn.listener)
+    if (listener) hub.remove(listener)
   })
 }

@@ -3,6 +3,7 @@ import type { Logger } from "pino"
 import type { EventFields } from "../../application/json-results"
 import {
   planDeliveries,
+  scopeOfTopic,
   type Announcement,
   type Delivery,
 } from "../../application/live"
@@ -21,6 +22,9 @@ function topicsOf(
       return [`item:${itemId}`]
     case "exchange.changed":
       return [`exchange:${scope}`]
+    case "group.changed":
+      return [`group:${scope}`]
+    case "access.changed":
     case "notification.added":
       return [`inbox:${scope}`]
     default:
@@ -92,17 +96,17 @@ export class Hub {
     listener.topics.clear()
   }
 
-  subscribe(listener: Listener, topic: string, scope: string): void {
+  subscribe(listener: Listener, topic: Topic, scope: string): void {
     // It may have closed while the database checked the topic.
     if (!this.listeners.has(listener)) return
     listener.topics.set(topic, scope)
     this.byScope.add(scope, listener)
   }
 
-  unsubscribe(listener: Listener, topic: string): void {
+  unsubscribe(listener: Listener, topic: Topic): void {
     const scope = listener.topics.get(topic)
     listener.topics.delete(topic)
-    if (scope && ![...listener.topics.values()].includes(scope))
+    if (scope && listener.topicsIn(scope).length === 0)
       this.byScope.delete(scope, listener)
   }
 
@@ -119,14 +123,14 @@ export class Hub {
   }
 
   announce(announcement: Announcement): void {
-    const { type, scope, subject, isHidden } = announcement
+    const { type, scope, subject, isHidden, onlyFor } = announcement
     if (type === "session.ended")
       return this.close(this.bySession.get(scope), CLOSE_CODES.signedOut)
     if (!this.byScope.has(scope)) return
 
     // An event carries the state at sending, so waiting twins can merge. The
     // owner's never do: their number would then depend on how busy givers are.
-    const key = isHidden ? `${type} ${subject}` : Symbol()
+    const key = isHidden ? `${type} ${subject} ${onlyFor}` : Symbol()
     const queue = this.queues.get(scope)
     if (queue) queue.set(key, announcement)
     else void this.drain(scope, new Map([[key, announcement]]))
@@ -139,31 +143,51 @@ export class Hub {
     this.queues.set(scope, queue)
     for (const [key, announcement] of queue) {
       queue.delete(key)
-      await this.deliver(announcement)
+      const listeners = this.byScope.get(scope)
+      try {
+        if (announcement.type === "topics.changed")
+          await this.checkTopics(announcement, listeners)
+        else await this.deliver(announcement, listeners)
+      } catch (err) {
+        this.log.warn({ err }, "an event could not be delivered")
+        this.close(listeners, CLOSE_CODES.restart)
+      }
     }
     this.queues.delete(scope)
   }
 
-  private async deliver(announcement: Announcement): Promise<void> {
-    const listeners = this.byScope.get(announcement.scope)
-    if (listeners.length === 0) return
-    let deliveries: Delivery<Listener>[]
-    try {
-      deliveries = await planDeliveries(this.database, announcement, listeners)
-    } catch (err) {
-      this.log.warn({ err }, "an event could not be delivered")
-      return this.close(listeners, CLOSE_CODES.restart)
+  /** A new owner keeps the list, and loses the topics of its suggestions. */
+  private async checkTopics(
+    { scope, onlyFor }: Announcement,
+    listeners: Listener[]
+  ): Promise<void> {
+    for (const listener of listeners) {
+      if (listener.profileId !== onlyFor) continue
+      for (const topic of listener.topicsIn(scope)) {
+        if (!(await scopeOfTopic(listener.caller, topic)))
+          this.deny(listener, topic)
+      }
     }
+  }
 
+  private async deliver(
+    announcement: Announcement,
+    listeners: Listener[]
+  ): Promise<void> {
+    if (listeners.length === 0) return
+    const deliveries = await planDeliveries(
+      this.database,
+      announcement,
+      listeners
+    )
     const locked = new Set(listeners)
     for (const delivery of deliveries) {
       for (const listener of delivery.listeners) locked.delete(listener)
       this.send(announcement, delivery)
     }
     for (const listener of locked) {
-      for (const [topic, scope] of listener.topics) {
-        if (scope === announcement.scope) this.deny(listener, topic as Topic)
-      }
+      for (const topic of listener.topicsIn(announcement.scope))
+        this.deny(listener, topic)
     }
   }
 

@@ -1,18 +1,26 @@
-import type { ServerFrame } from "@wishlist/contract"
+import type { ServerFrame, Topic } from "@wishlist/contract"
 import type { WebSocket } from "ws"
+import type { Caller } from "../../application/ports"
 
 const MAX_UNREAD_BYTES = 1024 * 1024
 
 /** A signed-in socket. */
 export class Listener {
   /** Each subscribed topic, with the scope whose events it carries. */
-  readonly topics = new Map<string, string>()
+  readonly topics = new Map<Topic, string>()
 
   constructor(
     readonly socket: WebSocket,
+    readonly caller: Caller,
     readonly sessionId: string,
     readonly profileId: string
   ) {}
+
+  topicsIn(scope: string): Topic[] {
+    return [...this.topics.keys()].filter(
+      (topic) => this.topics.get(topic) === scope
+    )
+  }
 
   send(frame: ServerFrame): void {
     this.sendEncoded(Buffer.from(JSON.stringify(frame)))

@@ -1,6 +1,7 @@
 -- Tells every server process that something changed, by ids alone. Anyone may
 -- listen, so who hears of it is decided in deliveries().
--- scope is the list, exchange or inbox that sockets subscribe to.
+-- scope is the list, group, exchange or inbox that sockets subscribe to.
+-- Equal announcements in one transaction are sent once.
 create function announce(
   type text, scope uuid, subject uuid default null,
   is_hidden boolean default false, only_for uuid default null
@@ -21,17 +22,5 @@ begin
   return null;
 end $$;
 
-create trigger announce after update or delete on lists
-  for each row execute function announce_row('list.changed', 'id');
-create trigger announce_join after insert on list_members
-  for each row execute function announce_row('member.joined', 'list_id');
-create trigger announce after update or delete on list_members
-  for each row execute function announce_row('list.changed', 'list_id');
-create trigger announce after update or delete on exchanges
-  for each row execute function announce_row('exchange.changed', 'id');
-create trigger announce after insert or update or delete on exchange_members
-  for each row execute function announce_row('exchange.changed', 'exchange_id');
-create trigger announce after insert or update of id on notifications
-  for each row execute function announce_row('notification.added', 'profile_id', 'id');
 create trigger announce after delete on sessions
   for each row execute function announce_row('session.ended', 'id');

@@ -1,9 +1,10 @@
--- The list, exchange or inbox whose events a topic carries. Null when the caller cannot see it.
+-- The list, group, exchange or inbox whose events a topic carries. Null when the caller cannot see it.
 create function topic_scope(kind text, subject uuid) returns uuid language plpgsql stable as $$
 begin
   return case kind
     when 'list' then (select id from lists where id = subject)
     when 'item' then (select list_id from items where id = subject)
+    when 'group' then (select id from groups where id = subject)
     when 'exchange' then (select id from exchanges where id = subject)
     when 'inbox' then (select id from profiles where id = subject)
   end;
@@ -19,9 +20,8 @@ declare
   item uuid := coalesce((select item_id from comments where id = subject), subject);
   authors uuid[] := array(
     select giver_id from claims where item_id = item
-    union select giver_id from (
-      select giver_id from claim_history where item_id = item order by position desc limit 50
-    ) shown
+    union select giver_id from lapsed_claims where item_id = item
+    union select giver_id from shown_history(item)
     union select created_by from items where id = item
     union select author_id from comments where id = subject
     union select author_id from chat_messages where id = subject
@@ -31,13 +31,14 @@ begin
   return query
   with listening as (
     select l.seat::int, s.profile_id,
-      not (is_hidden and m.is_owner) and s.profile_id = coalesce(only_for, s.profile_id) as is_told,
-      case when m.is_owner or s.profile_id = any (involved) then s.profile_id end as individual
+      not (is_hidden and m.is_blind) and s.profile_id = coalesce(only_for, s.profile_id) as is_told,
+      case when m.is_blind or s.profile_id = any (involved) then s.profile_id end as individual
     from unnest(listeners) with ordinality as l (id, seat),
     -- The limits make these index lookups per listener, whatever the statistics say.
     lateral (select profile_id from sessions where id = l.id and expires_at > now() limit 1) s,
     lateral (
-      select role = 'owner' as is_owner from list_access where list_id = scope and profile_id = s.profile_id
+      select is_blind from list_access where list_id = scope and profile_id = s.profile_id
+      union all select false from group_members where group_id = scope and profile_id = s.profile_id
       union all select false from exchange_members where exchange_id = scope and profile_id = s.profile_id
       union all select false where s.profile_id = scope
       limit 1
@@ -60,9 +61,11 @@ begin
       ) from message_replies where id = subject
     )
     when type in ('list.changed', 'member.joined') then json_build_object('listId', scope)
+    when type = 'group.changed' then json_build_object('groupId', scope)
+    when type = 'access.changed' then '{}'
     when type = 'exchange.changed' then json_build_object('exchangeId', scope)
     when type = 'notification.added' then (
-      select json_build_object('notification', json) from notification_replies where id = subject
+      select json_build_object('notification', json) from notification_replies where id = event_json.subject
     )
   end;
 end $$;

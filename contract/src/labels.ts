@@ -1,0 +1,2 @@
+export const FORMER_MEMBER = "Former member"
+export const SECRET_GIVER = "Secret giver"
