@@ -1,3 +1,5 @@
+import type { ListDetail, Message } from "@wishlist/contract"
+import { SECRET_GIVER } from "@wishlist/contract/plain"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { Platform, StyleSheet, View } from "react-native"
@@ -5,12 +7,39 @@ import { BottomBar } from "@/components/BottomBar"
 import { IconButton } from "@/components/IconButton"
 import { Problem } from "@/components/Problem"
 import { TextField } from "@/components/TextField"
-import { useComposer, type ThreadId } from "@/hooks/useThread"
+import { Words } from "@/components/Words"
+import { useComposer } from "@/hooks/useComposer"
+import { useProfile } from "@/hooks/useProfile"
+import type { ThreadId } from "@/hooks/useThread"
 
-type ComposerProps = { thread: ThreadId; label: string }
+type ComposerProps = {
+  list?: ListDetail
+  thread: ThreadId
+  messages: Message[]
+  label: string
+}
 
-export function Composer({ thread, label }: ComposerProps): ReactElement {
-  const editor = useComposer(thread)
+/** On a list that is part of a draw, a message and a reservation may carry different names. */
+function Signature({ list }: { list: ListDetail }): ReactElement | null {
+  const myName = useProfile().data?.displayName
+  if (list.role === "owner" || !list.isLinked) return null
+  return list.isOnRoster ? (
+    <Words kind="detail">You write as {myName ?? "yourself"}.</Words>
+  ) : (
+    <Words kind="detail" color="amber">
+      You write as “{SECRET_GIVER}”. Others may work out who you are from what
+      you say.
+    </Words>
+  )
+}
+
+export function Composer({
+  list,
+  thread,
+  messages,
+  label,
+}: ComposerProps): ReactElement {
+  const editor = useComposer(thread, messages)
   // A phone's field grows with its text by itself, and a browser's does not.
   const typed = useWatch({ control: editor.form.control, name: "body" })
   const lines = typed
@@ -18,6 +47,7 @@ export function Composer({ thread, label }: ComposerProps): ReactElement {
     .reduce((sum, line) => sum + Math.ceil((line.length + 1) / 34), 0)
   return (
     <BottomBar>
+      {list && <Signature list={list} />}
       <Problem message={editor.failure} />
       <View style={styles.line}>
         <View style={styles.text}>

@@ -2,6 +2,7 @@ import type { Message } from "@wishlist/contract"
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { LOCALE } from "@/api/device/locale"
+import { LinkedWords } from "@/components/LinkedWords"
 import { Words } from "@/components/Words"
 import { Wrap } from "@/components/Wrap"
 import { GUTTER } from "@/constants/layout"
@@ -21,7 +22,7 @@ export const MessageLine = memo(function MessageLine({
         </Words>
         <Words kind="detail">{formatMoment(message.createdAt, LOCALE)}</Words>
       </Wrap>
-      <Words selectable>{message.body}</Words>
+      <LinkedWords selectable>{message.body}</LinkedWords>
     </View>
   )
 })

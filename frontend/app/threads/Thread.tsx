@@ -1,10 +1,7 @@
-import { useRef, type ReactElement, type ReactNode } from "react"
-import {
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-  type ScrollView,
-} from "react-native"
+import { useRoute } from "@react-navigation/native"
+import type { ListDetail } from "@wishlist/contract"
+import type { ReactElement, ReactNode } from "react"
+import { Platform, StyleSheet, View } from "react-native"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { Loaded } from "@/components/Loaded"
@@ -13,56 +10,39 @@ import { Words } from "@/components/Words"
 import { GAP } from "@/constants/layout"
 import { useMarkThreadRead } from "@/hooks/useInbox"
 import { useMessages, type ThreadId } from "@/hooks/useThread"
+import type { ScreenFor } from "../routes"
 import { Composer } from "./Composer"
 import { MessageLine } from "./MessageLine"
+import { useThreadScroll } from "./useThreadScroll"
 
 type ThreadProps = ThreadId & {
+  /** The list that it is on. */
+  list?: ListDetail
   emptyText: string
   inputLabel: string
   /** Scrolls with the messages, above them. A thread without one opens at its end. */
   header?: ReactNode
 }
 
-function isAtEnd({
-  contentOffset,
-  layoutMeasurement,
-  contentSize,
-}: NativeScrollEvent): boolean {
-  return contentOffset.y + layoutMeasurement.height > contentSize.height - 80
-}
-
 export function Thread({
   kind,
   id,
+  list,
   emptyText,
   inputLabel,
   header,
 }: ThreadProps): ReactElement {
   const query = useMessages({ kind, id })
-  useMarkThreadRead(id)
-  const scroll = useRef<ScrollView>(null)
-  const view = useRef({ isFollowing: !header, newestId: "" })
-
-  // Follows new messages, unless the person has scrolled away to read.
-  function follow(): void {
-    const newest = query.data?.at(-1)
-    if (!query.data || newest?.id === view.current.newestId) return
-    const isOwnNews = newest?.isMine && view.current.newestId !== ""
-    if (view.current.isFollowing || isOwnNews)
-      scroll.current?.scrollToEnd({ animated: false })
-    view.current.newestId = newest?.id ?? "none"
-  }
+  const { params } = useRoute<ScreenFor<"Item">["route"]>()
+  const { scrollProps, isNewestInSight } = useThreadScroll(
+    query.data,
+    !header || !!params.isAtComments
+  )
+  useMarkThreadRead(id, isNewestInSight && !query.isFetching && !query.error)
 
   return (
     <>
-      <Scroll
-        ref={scroll}
-        onContentSizeChange={follow}
-        onScroll={({ nativeEvent }) =>
-          (view.current.isFollowing = isAtEnd(nativeEvent))
-        }
-        scrollEventThrottle={100}
-      >
+      <Scroll {...scrollProps} style={styles.scroll}>
         {header}
         {query.hasNextPage && (
           <Button
@@ -87,11 +67,18 @@ export function Thread({
           )}
         </Loaded>
       </Scroll>
-      <Composer thread={{ kind, id }} label={inputLabel} />
+      <Composer
+        list={list}
+        thread={{ kind, id }}
+        messages={query.data ?? []}
+        label={inputLabel}
+      />
     </>
   )
 }
 
 const styles = StyleSheet.create({
+  // Some browsers would keep the place too, and so move it twice.
+  scroll: { ...Platform.select({ web: { overflowAnchor: "none" } as object }) },
   log: { paddingBottom: GAP },
 })
