@@ -1,4 +1,4 @@
-import { button, expect, family, heading, test } from "./support/fixtures"
+import { button, expect, family, heading, test, text } from "./support/fixtures"
 
 test("a system notification names nothing, opens its subject, and goes at sign-out", async ({
   server,
@@ -51,4 +51,31 @@ test("a system notification names nothing, opens its subject, and goes at sign-o
   await button(page, "Back").click()
   await button(page, "Sign out").click()
   await expect.poll(shown).toEqual([])
+})
+
+test("an entry says what happened and on whose list, and opens only what exists", async ({
+  server,
+  visit,
+}) => {
+  const { anna, ben, list, item } = await family(server)
+  await ben.post(`/items/${item.id}/claims`)
+  await anna.patch(`/items/${item.id}`, { note: "Size L", quantity: 2 })
+  const page = await visit(ben, "/my/inbox")
+  const change = page.getByRole("button", {
+    name: /The quantity and note of “Mug” were changed/,
+  })
+  await expect(change).toContainText("For Anna · Birthday")
+  await change.click()
+  await expect(text(page, "Size L")).toBeVisible()
+  await button(page, "Back").click()
+
+  await anna.delete(`/lists/${list.id}/members/${ben.id}`)
+  const loss = page.getByRole("button", {
+    name: /reservations on a list have ended/,
+  })
+  await expect(loss).toContainText("For Anna · Birthday")
+  await expect(change).toHaveCount(0)
+  await loss.click()
+  await expect(loss).toHaveCount(0)
+  await expect(heading(page, "Inbox")).toBeVisible()
 })

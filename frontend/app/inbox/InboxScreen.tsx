@@ -1,4 +1,5 @@
-import type { ReactElement } from "react"
+import { useFocusEffect } from "@react-navigation/native"
+import { useCallback, type ReactElement } from "react"
 import { FlatList } from "react-native"
 import { LOCALE } from "@/api/device/locale"
 import { Button } from "@/components/Button"
@@ -8,7 +9,8 @@ import { Pill } from "@/components/Pill"
 import { Row } from "@/components/Row"
 import { RowIcon } from "@/components/RowIcon"
 import { Screen } from "@/components/Screen"
-import { useInbox, useInboxActions } from "@/hooks/useInbox"
+import { Words } from "@/components/Words"
+import { opensSomething, useInbox, useInboxActions } from "@/hooks/useInbox"
 import { formatMoment } from "@/utils/dates"
 import { describeEntry } from "@/utils/inboxText"
 import { dotted } from "@/utils/words"
@@ -16,6 +18,11 @@ import { dotted } from "@/utils/words"
 export function InboxScreen(): ReactElement {
   const query = useInbox()
   const { open, markAllRead } = useInboxActions()
+  // What an entry can open changes without a new entry.
+  const { refetch } = query
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch])
+  )
   const hasUnread = query.data?.some((entry) => !entry.isRead)
 
   return (
@@ -35,15 +42,12 @@ export function InboxScreen(): ReactElement {
             data={inbox}
             initialNumToRender={14}
             renderItem={({ item: entry }) => {
-              const { icon, headline } = describeEntry(entry)
+              const { icon, headline, place, advice } = describeEntry(entry)
               return (
                 <Row
                   title={headline}
                   titleColor={entry.isRead ? "muted" : "text"}
-                  detail={dotted(
-                    entry.subject,
-                    formatMoment(entry.createdAt, LOCALE)
-                  )}
+                  detail={dotted(place, formatMoment(entry.createdAt, LOCALE))}
                   leading={
                     <RowIcon
                       name={icon}
@@ -53,15 +57,21 @@ export function InboxScreen(): ReactElement {
                   accessory={
                     !entry.isRead && <Pill label="New" tone="accent" />
                   }
-                  onPress={() => open(entry)}
-                />
+                  onPress={
+                    opensSomething(entry) || !entry.isRead
+                      ? () => open(entry)
+                      : undefined
+                  }
+                >
+                  {!!advice && <Words kind="detail">{advice}</Words>}
+                </Row>
               )
             }}
             ListEmptyComponent={
               <EmptyState
                 icon="bell-outline"
                 title="Nothing new"
-                message="Changes to gifts you reserved, new messages and draws appear here."
+                message="New wishes, changes to gifts you reserved, messages and draws appear here."
               />
             }
           />
