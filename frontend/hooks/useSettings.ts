@@ -3,7 +3,9 @@ import { useState } from "react"
 import { endSession } from "@/api/auth/session"
 import { askFirst } from "@/api/overlays"
 import { api } from "@/api/rest/client"
-import { changeProfile } from "./useProfile"
+import { describeHeirs } from "@/utils/describeHeirs"
+import { useLists } from "./useLists"
+import { changeProfile, useMyId } from "./useProfile"
 import { useWrite } from "./useWrite"
 
 type Switches = Partial<NotificationSettings>
@@ -30,12 +32,15 @@ export function useSwitches(): {
 
 export function useDeleteAccount(): () => void {
   const { write } = useWrite()
+  const heirs = describeHeirs(useLists().data ?? [], useMyId())
   return () =>
     askFirst(
       {
         title: "Delete your account?",
-        message:
-          "Your lists, the exchanges you organize and your reservations are deleted for good. Your comments stay, as “Former member”.",
+        message: [
+          "Your lists, the exchanges you organize and your reservations are deleted for good. Your comments stay, as “Former member”, and so does a list that you hold with someone else.",
+          ...heirs,
+        ].join("\n"),
         confirmLabel: "Delete account",
         isDanger: true,
       },

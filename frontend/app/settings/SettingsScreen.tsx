@@ -15,9 +15,14 @@ import { useDeleteAccount, useSwitches } from "@/hooks/useSettings"
 import { SwitchRow } from "./SwitchRow"
 
 const SWITCHES = [
-  ["gifts", "Gifts I reserved", "When one is changed or removed"],
+  [
+    "gifts",
+    "Gifts",
+    "New lists and wishes, changes to what I reserved, and a reminder",
+  ],
   ["conversations", "Comments and chat", "One entry for each conversation"],
-  ["exchanges", "Gift exchanges", "Draws, resets and nudges"],
+  ["exchanges", "Gift exchanges", "Draws, changes and nudges"],
+  ["mail", "E-mail", "At most one a day, when something stays unread"],
 ] as const
 
 export function SettingsScreen(): ReactElement {
