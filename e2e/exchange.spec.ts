@@ -33,7 +33,7 @@ test("an exchange is set up, joined by link, and left", async ({
   await expect(toast(page, "at least 3 members")).toBeVisible()
 
   await text(page, "Invite members").click()
-  await button(page, "Create invite").click()
+  await button(page, "QR code").click()
   const link = await text(page, "/join/").innerText()
   await button(page, "Back").click()
   const [bens, claras] = await Promise.all(

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Exchange } from "@wishlist/contract"
+import type { Assignment, Exchange } from "@wishlist/contract"
 import type { ReactElement } from "react"
+import { LOCALE } from "@/api/device/locale"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { Loaded } from "@/components/Loaded"
 import { Words } from "@/components/Words"
 import { useAssignment } from "@/hooks/useExchanges"
+import { tellApart } from "@/utils/people"
 
 type AssignmentPanelProps = { exchange: Exchange; onNudge(): void }
 
@@ -15,20 +17,28 @@ export function AssignmentPanel({
 }: AssignmentPanelProps): ReactElement {
   const navigation = useNavigation()
 
-  function nextStep(
-    receiverId: string | null,
-    listId: string | null
-  ): ReactElement {
+  function nextStep({
+    receiver,
+    listId,
+    isListShared,
+  }: Assignment): ReactElement {
     if (exchange.state === "closed")
       return (
         <Words color="muted">
           This exchange is closed. What you reserved is still under To buy.
         </Words>
       )
-    if (!receiverId)
+    if (!receiver.id)
       return (
         <Words color="muted">
           They deleted their account. The organizer can reset the draw.
+        </Words>
+      )
+    if (isListShared)
+      return (
+        <Words color="muted">
+          They linked a list that you share with them, or once did. So you
+          cannot reserve on it, or see what others give.
         </Words>
       )
     if (listId)
@@ -56,12 +66,13 @@ export function AssignmentPanel({
 
   return (
     <Loaded query={useAssignment(exchange)}>
-      {({ receiver, listId }) => (
+      {(assignment) => (
         <Block>
           <Words kind="display" level={2}>
-            You give to: {receiver.displayName}
+            You give to:{" "}
+            {tellApart(exchange.members, LOCALE)(assignment.receiver)}
           </Words>
-          {nextStep(receiver.id, listId)}
+          {nextStep(assignment)}
         </Block>
       )}
     </Loaded>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { Loaded } from "@/components/Loaded"
+import { Notice } from "@/components/Notice"
 import { Scroll } from "@/components/Scroll"
 import { StackScreen } from "@/components/StackScreen"
 import { useLiveExchange } from "@/hooks/useExchanges"
@@ -12,14 +13,26 @@ export function ExchangeInvitesScreen({
   const query = useLiveExchange(route.params.id)
   return (
     <StackScreen
-      title="Invite members"
+      title={query.data?.state === "drawn" ? "Invites" : "Invite members"}
       subtitle={query.data?.name}
       fetchedAt={query.dataUpdatedAt}
     >
       <Loaded query={query}>
-        {({ id, name }) => (
+        {({ id, name, state }) => (
           <Scroll>
-            <InviteCodes targetType="exchange" targetId={id} title={name} />
+            {state !== "open" && (
+              <Notice
+                icon="lock-outline"
+                tone="neutral"
+                text="Names are drawn, so nobody can join. An invite works again after a reset, unless you revoke it."
+              />
+            )}
+            <InviteCodes
+              targetType="exchange"
+              targetId={id}
+              title={name}
+              isClosed={state !== "open"}
+            />
           </Scroll>
         )}
       </Loaded>

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
-import { LIMITS, type Exchange } from "@wishlist/contract"
+import type { Exchange } from "@wishlist/contract"
 import type { ReactElement } from "react"
 import { FlatList } from "react-native"
 import { LOCALE } from "@/api/device/locale"
@@ -8,9 +7,7 @@ import { Button } from "@/components/Button"
 import { IconButton } from "@/components/IconButton"
 import { Loaded } from "@/components/Loaded"
 import { Pill } from "@/components/Pill"
-import { Problem } from "@/components/Problem"
 import { Row } from "@/components/Row"
-import { RowIcon } from "@/components/RowIcon"
 import { SectionTitle } from "@/components/SectionTitle"
 import { StackScreen } from "@/components/StackScreen"
 import { Words } from "@/components/Words"
@@ -22,67 +19,14 @@ import {
 import { useLiveExchange } from "@/hooks/useExchanges"
 import { useMyId } from "@/hooks/useProfile"
 import { describeExchange, EXCHANGE_BADGES } from "@/utils/describeExchange"
+import { tellApart } from "@/utils/people"
 import { nameOf } from "@/utils/words"
 import type { ScreenFor } from "../routes"
 import { AssignmentPanel } from "./AssignmentPanel"
 import { LinkedListRow } from "./LinkedListRow"
+import { OrganizerTools } from "./OrganizerTools"
 
 type PartProps = { exchange: Exchange; actions: ExchangeActions }
-
-function OrganizerTools({
-  exchange: { id, state, memberCount },
-  actions,
-}: PartProps): ReactElement {
-  const navigation = useNavigation()
-  if (state === "drawn") {
-    return (
-      <Block>
-        <Wrap>
-          <Button
-            label="Reset draw"
-            look="neutral"
-            isBusy={actions.isWriting}
-            onPress={actions.reset}
-          />
-          <Button
-            label="Close exchange"
-            look="neutral"
-            isBusy={actions.isWriting}
-            onPress={actions.close}
-          />
-        </Wrap>
-      </Block>
-    )
-  }
-  return (
-    <>
-      <Row
-        title="Invite members"
-        detail={
-          memberCount < LIMITS.membersForDraw
-            ? `A draw needs at least ${LIMITS.membersForDraw}`
-            : "With a link or a code"
-        }
-        leading={<RowIcon name="account-plus-outline" />}
-        onPress={() => navigation.navigate("ExchangeInvites", { id })}
-      />
-      <Row
-        title="Exclusions"
-        detail="Who must not draw whom, such as couples"
-        leading={<RowIcon name="cancel" />}
-        onPress={() => navigation.navigate("Exclusions", { id })}
-      />
-      <Block>
-        <Problem message={actions.drawProblem} />
-        <Button
-          label="Run draw"
-          isBusy={actions.isDrawing}
-          onPress={actions.draw}
-        />
-      </Block>
-    </>
-  )
-}
 
 function Overview({ exchange, actions }: PartProps): ReactElement {
   const { state, isOrganizer, organizer } = exchange
@@ -103,10 +47,7 @@ function Overview({ exchange, actions }: PartProps): ReactElement {
         <AssignmentPanel exchange={exchange} onNudge={actions.nudge} />
       )}
       {state !== "closed" && (
-        <LinkedListRow
-          linkedListId={exchange.linkedListId}
-          onLink={actions.link}
-        />
+        <LinkedListRow linkedListId={exchange.linkedListId} actions={actions} />
       )}
       {state !== "closed" && isOrganizer && (
         <OrganizerTools exchange={exchange} actions={actions} />
@@ -120,30 +61,47 @@ function ExchangeView({ exchange }: Pick<PartProps, "exchange">): ReactElement {
   const actions = useExchangeActions(exchange)
   const myId = useMyId()
   const { isOrganizer, organizer, state } = exchange
+  const distinctName = tellApart(exchange.members, LOCALE)
   return (
     <FlatList
       data={exchange.members}
       keyExtractor={({ id }, index) => id ?? `${index}`}
       tabIndex={0}
       ListHeaderComponent={<Overview exchange={exchange} actions={actions} />}
+      ListFooterComponent={
+        isOrganizer && state !== "drawn" ? (
+          <Block>
+            <Button
+              label="Delete exchange"
+              look="danger"
+              onPress={actions.delete}
+            />
+          </Block>
+        ) : null
+      }
       renderItem={({ item: member }) => {
         const isMe = member.id === myId
+        const displayName = distinctName(member)
         const canGo =
           state === "open" &&
           member.id !== organizer.id &&
           (isMe || isOrganizer)
         return (
           <Row
-            title={nameOf(member, isMe)}
+            title={nameOf({ ...member, displayName }, isMe)}
             detail={member.id === organizer.id ? "Organizer" : undefined}
             trailing={
               canGo && (
                 <Button
                   isCompact
                   label={isMe ? "Leave" : "Remove"}
-                  fullLabel={isMe ? undefined : `Remove ${member.displayName}`}
+                  fullLabel={isMe ? undefined : `Remove ${displayName}`}
                   look="neutral"
-                  onPress={isMe ? actions.leave : () => actions.remove(member)}
+                  onPress={
+                    isMe
+                      ? actions.leave
+                      : () => actions.remove(member.id!, displayName)
+                  }
                 />
               )
             }

@@ -1,6 +1,7 @@
 import type { Person } from "@wishlist/contract"
 import { useState, type ReactElement } from "react"
 import { FlatList } from "react-native"
+import { LOCALE } from "@/api/device/locale"
 import { showMenu } from "@/api/overlays"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
@@ -21,6 +22,7 @@ import {
   withoutPair,
   type ExclusionPair,
 } from "@/utils/exclusionPairs"
+import { tellApart } from "@/utils/people"
 import type { ScreenFor } from "../routes"
 
 type PairFormProps = {
@@ -82,7 +84,12 @@ function PairForm({ members, isSaving, onAdd }: PairFormProps): ReactElement {
 export function ExclusionsScreen({
   route,
 }: ScreenFor<"Exclusions">): ReactElement {
-  const members = useLiveExchange(route.params.id).data?.members ?? []
+  const roster = useLiveExchange(route.params.id).data?.members ?? []
+  const distinctName = tellApart(roster, LOCALE)
+  const members = roster.map((member) => ({
+    id: member.id,
+    displayName: distinctName(member),
+  }))
   const { exclusions, save, isSaving } = useExclusions(route.params.id)
   const names = new Map(members.map(({ id, displayName }) => [id, displayName]))
 

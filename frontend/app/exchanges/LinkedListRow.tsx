@@ -1,21 +1,20 @@
-import { useNavigation } from "@react-navigation/native"
-import type { ListSummary } from "@wishlist/contract"
 import type { ReactElement } from "react"
 import { showMenu } from "@/api/overlays"
 import { Row } from "@/components/Row"
 import { RowIcon } from "@/components/RowIcon"
+import type { ExchangeActions } from "@/hooks/useExchangeActions"
 import { useLists } from "@/hooks/useLists"
 
 type LinkedListRowProps = {
   linkedListId: string | null
-  onLink(list: ListSummary | null): void
+  actions: ExchangeActions
 }
 
 export function LinkedListRow({
   linkedListId,
-  onLink,
+  actions,
 }: LinkedListRowProps): ReactElement {
-  const navigation = useNavigation()
+  // A list that one keeps for someone else is not one's own wishes.
   const own = useLists().data?.filter(({ role }) => role === "owner") ?? []
   const linked = own.find(({ id }) => id === linkedListId)
 
@@ -24,18 +23,18 @@ export function LinkedListRow({
       ...own.map((list) => ({
         label: list.title,
         isSelected: list === linked,
-        onPress: () => onLink(list),
+        onPress: () => actions.link(list),
       })),
       {
         label: "Create a new list",
         icon: "plus",
-        onPress: () => navigation.navigate("ListEditor", {}),
+        onPress: actions.linkNew,
       },
       linked && {
         label: "Unlink my list",
         icon: "close",
         isDanger: true,
-        onPress: () => onLink(null),
+        onPress: actions.unlink,
       },
     ])
   }
