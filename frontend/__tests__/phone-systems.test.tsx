@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { addEventListener } from "expo-linking"
 import * as Notifications from "expo-notifications"
 import {
@@ -7,10 +7,12 @@ import {
   Modal,
   Platform,
   ScrollView,
+  Share,
   StyleSheet,
   TextInput,
 } from "react-native"
-import { showToast } from "@/api/overlays"
+import { openShareMenu } from "@/api/device/sharing"
+import { showMenu, showToast } from "@/api/overlays"
 import { askToNotify } from "@/api/push/system-notifications"
 import { family, launch, press } from "@/app/__tests__/support/phone"
 
@@ -62,6 +64,24 @@ test("a sheet opens in a phone that is held sideways", async () => {
   expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toEqual(
     expect.arrayContaining(["portrait", "landscape"])
   )
+})
+
+test("iOS opens the share menu only once the sheet that it came from has gone", async () => {
+  await openOwnList()
+  const isOverSheet = []
+  const share = jest
+    .spyOn(Share, "share")
+    .mockImplementation(async () =>
+      isOverSheet.push(!!screen.UNSAFE_queryByType(Modal))
+    )
+  act(() =>
+    showMenu("Invite", [
+      { label: "Send", onPress: () => openShareMenu("Join") },
+    ])
+  )
+  await press("Send")
+  await waitFor(() => expect(isOverSheet).toEqual([Platform.OS !== "ios"]))
+  share.mockRestore()
 })
 
 test("a toast stands above a keyboard that was open before it", async () => {
