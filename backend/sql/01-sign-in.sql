@@ -137,6 +137,7 @@ language sql security definer set search_path from current as $$
   delete from sign_in_codes where expires_at < now();
   delete from sign_in_nonces where expires_at < now();
   delete from throttles where expires_at < now();
+  delete from idempotency_keys where expires_at < now();
 $$;
 
 grant execute on function session_profile, act_as, store_sign_in_mail, redeem_sign_in_code,

@@ -29,7 +29,7 @@ language sql security definer set search_path from current as $$
     where n.profile_id > after_profile and not n.is_read and not n.is_mailed
       -- After two weeks it is no news, and a dead mailbox is left in peace.
       and n.created_at between now() - interval '14 days' and now() - interval '1 hour'
-      and p.notify_mail and coalesce(o.not_before <= now(), true)
+      and p.notify_mail and wants(p, n.kind) and coalesce(o.not_before <= now(), true)
     group by n.profile_id order by n.profile_id limit at_most
   ), taken as (
     insert into mail_outbox as o (profile_id, not_before)

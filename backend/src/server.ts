@@ -18,6 +18,8 @@ import { Hub } from "./interface/socket/hub"
 import { WEB_DIR } from "./paths"
 import type { Settings } from "./settings"
 
+const CHORE_PAUSE_MS = 5 * 60 * 1000
+
 export type Server = {
   /** Where it listens. `services.publicUrl` is where people open it. */
   url: string
@@ -30,7 +32,12 @@ export type Server = {
   close(): Promise<void>
 }
 
-export type Overrides = { sendMail?: SendMail; log?: Logger; webDir?: string }
+export type Overrides = {
+  sendMail?: SendMail
+  log?: Logger
+  webDir?: string
+  chorePauseMs?: number
+}
 
 async function identityProviders(
   settings: Settings,
@@ -99,8 +106,10 @@ async function serve(
   const url = localUrl(app)
   services.publicUrl = settings.publicUrl ?? url
 
-  const stopChores = repeatChores(log, {
+  const { chorePauseMs = CHORE_PAUSE_MS } = overrides
+  const stopChores = repeatChores(log, chorePauseMs, {
     sweep: () => database.call("sweep_expired"),
+    remind: () => database.call("remind_givers"),
     // A terminal is no mailbox.
     ...(settings.smtp && { mail: (stop) => mailUnreadNotices(services, stop) }),
   })

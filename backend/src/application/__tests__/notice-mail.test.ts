@@ -1,4 +1,11 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest"
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+} from "vitest"
 import { clientFor, family, until } from "../../__tests__/support/client"
 import { mailRoundAfter, startMailServer } from "../../__tests__/support/mail"
 import { startTestServer } from "../../__tests__/support/server"
@@ -60,7 +67,7 @@ test("a person gets one mail a day, and what came meanwhile gets the next", asyn
   expect(await mailedAfter("1 hour")).toEqual([ben.email])
 })
 
-test.each(["mail"])(
+test.each(["mail", "gifts"])(
   "with %s turned off meanwhile, the entry stays in the inbox alone",
   async (name) => {
     const profile = await ben.patch("/me", { notifications: { [name]: false } })
@@ -141,4 +148,27 @@ test("a link that no mail held stops nothing, and says so", async () => {
     expect.stringContaining("no longer works"),
   ])
   expect((await ben.get("/me")).notifications.mail).toBe(true)
+})
+
+test("left alone, a server reminds a giver, mails that and sweeps", async () => {
+  const alone = await startTestServer({ env: smtp.env, chorePauseMs: 20 })
+  onTestFinished(alone.close)
+  const { ben, item } = await family({ url: alone.url, codeFor: smtp.codeFor })
+  await ben.post(`/items/${item.id}/claims`)
+  await alone.sql(`
+    update lists set event_date = current_date + 6;
+    update claims set updated_at = now() - interval '2 days';
+    update sessions set expires_at = now()`)
+  await until(async () => {
+    await alone.sql(
+      "update notifications set created_at = now() - interval '1 hour'"
+    )
+    return smtp.mails.some(
+      ({ to, text }) => to === ben.email && text.includes("/my/inbox")
+    )
+  })
+  expect(await alone.sql("select kind from notifications")).toEqual([
+    { kind: "reminder" },
+  ])
+  expect(await alone.sql("select from sessions")).toEqual([])
 })

@@ -27,8 +27,9 @@ const stopRoute = {
   url: `${STOP_MAIL_PATH}/:token`,
   isOpen: true,
   params: z.object({ token: idSchema }),
+  produces: "text/html",
   reply: z.string(),
-}
+} as const
 
 export const mailRoutes: Route[] = [
   // Mail scanners open links, so opening this one changes nothing.
