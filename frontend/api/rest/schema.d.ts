@@ -597,7 +597,7 @@ export interface paths {
             [name: string]: unknown
           }
           content: {
-            "application/json": string
+            "text/html": string
           }
         }
         /** @description Default Response */
@@ -606,7 +606,7 @@ export interface paths {
             [name: string]: unknown
           }
           content: {
-            "application/json": components["schemas"]["Error"]
+            "text/html": components["schemas"]["Error"]
           }
         }
       }
@@ -630,7 +630,7 @@ export interface paths {
             [name: string]: unknown
           }
           content: {
-            "application/json": string
+            "text/html": string
           }
         }
         /** @description Default Response */
@@ -639,7 +639,7 @@ export interface paths {
             [name: string]: unknown
           }
           content: {
-            "application/json": components["schemas"]["Error"]
+            "text/html": components["schemas"]["Error"]
           }
         }
       }
