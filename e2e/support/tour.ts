@@ -1,4 +1,5 @@
 import { picture } from "../../backend/src/__tests__/support/photos"
+import { listRow, member, startGroup, tick } from "./families"
 import {
   button,
   choose,
@@ -96,12 +97,37 @@ export async function busyFamily(server) {
   await anna.put(`${drawn.path}/linked-list`, { listId: list.id })
   await clara.put(`${drawn.path}/exclusions`, onlyInOrder([clara, anna, ben]))
   await clara.post(`${drawn.path}/draw`)
-  return { anna, ben, clara, open, drawn, ...shared }
+
+  const kept = await shareList(clara, [], WISHES.slice(0, 4), {
+    title: "Christmas",
+    occasion: "holiday",
+    eventDate: "2020-12-25",
+    forName: "Lily",
+  })
+  const joint = await shareList(clara, [max], WISHES.slice(0, 2), {
+    title: "Our wedding",
+    occasion: "wedding",
+  })
+  await clara.patch(`/lists/${joint.list.id}/members/${max.id}`, {
+    role: "owner",
+  })
+  const group = await startGroup(
+    clara,
+    [anna, ben, max],
+    [
+      [clara, kept.list],
+      [clara, joint.list],
+    ]
+  )
+  await ben.post(`/items/${kept.item.id}/claims`, { status: "purchased" })
+  await clara.patch(`/items/${kept.items[1].id}`, { isReceived: true })
+  return { anna, ben, clara, group, open, drawn, ...shared }
 }
 
 /** Walks through every screen, and calls `look(page, name)` on each. */
 export async function tour(server, visit, options, look) {
-  const { anna, ben, clara, open, drawn, list, code } = await busyFamily(server)
+  const { anna, ben, clara, group, open, drawn, list, code } =
+    await busyFamily(server)
   const back = (page) => button(page, "Back").click()
   async function at(page, landmark, name) {
     await expect(landmark.first()).toBeVisible()
@@ -139,6 +165,9 @@ export async function tour(server, visit, options, look) {
   await button(guest, "Start a gift exchange").click()
   await button(guest, "Save").click()
   await at(guest, text(guest, "Enter a name"), "exchange-editor")
+  await guest.goto(`/join/${group.code}`)
+  await at(guest, tick(guest, "I am Lily"), "join-group")
+  await button(guest, "Not now").click()
   await guest.goto(`/list/${list.id}`)
   await at(guest, heading(guest, "Not available"), "missing")
 
@@ -157,6 +186,15 @@ export async function tour(server, visit, options, look) {
   await back(owner)
   await button(owner, "Share").click()
   await at(owner, button(owner, "Copy link"), "share")
+  await button(owner, "QR code").click()
+  await at(owner, owner.getByRole("img", { name: "QR code" }), "qr-code")
+  await button(owner, "Hide QR code").click()
+  await text(owner, "Add a co-owner").click()
+  await at(owner, button(owner, "Choose Ben as co-owner"), "add-co-owner")
+  await button(owner, "Choose Ben as co-owner").click()
+  await at(owner, heading(owner, "Make Ben a co-owner?"), "promotion")
+  await choose(owner, "Cancel")
+  await back(owner)
   await back(owner)
   await button(owner, "List menu").click()
   await choose(owner, "Reorder wishes")
@@ -207,4 +245,26 @@ export async function tour(server, visit, options, look) {
   await at(secret, text(secret, "Over budget"), "secret-list")
   await secret.goto("/my/to-buy")
   await at(secret, text(secret, "Wine glasses"), "to-buy")
+
+  const keeper = secret
+  await tab(keeper, "Lists").click()
+  await listRow(keeper, "For Lily").click()
+  await button(keeper, "Received (1)").click()
+  await at(keeper, row(keeper, "Pottery class for two"), "keeper-list")
+  await button(keeper, "Next occasion").click()
+  await at(keeper, tick(keeper, "Wine glasses"), "next-occasion")
+  await back(keeper)
+  await button(keeper, "Share").click()
+  await at(keeper, member(keeper, "Keeper"), "keeper-share")
+  await text(keeper, "Start a group").click()
+  await at(keeper, field(keeper, "Name"), "group-editor")
+  await keeper.goto(`/group/${group.id}`)
+  await at(keeper, member(keeper, "Ben"), "group")
+  await button(keeper, "Invite").click()
+  await at(keeper, button(keeper, "Copy link"), "group-invites")
+  await back(keeper)
+  await text(keeper, "Add a list").click()
+  await keeper.getByRole("radio", { name: "Someone else" }).click()
+  await field(keeper, "Their name").fill("Max")
+  await at(keeper, text(keeper, "Max included"), "new-list")
 }

@@ -5,13 +5,7 @@ import {
   type Theme,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from "react"
+import { useMemo, useState, type ComponentType, type ReactElement } from "react"
 import { useTheme } from "react-native-paper"
 import { useArrival } from "@/api/auth/arrival"
 import type { Credentials } from "@/api/auth/session-store"
@@ -34,6 +28,11 @@ const SCREENS = {
   Reorder: ReorderScreen,
   ListEditor: later("ListEditorScreen"),
   ListPeople: later("ListPeopleScreen"),
+  AddHolder: later("AddHolderScreen"),
+  NextOccasion: later("NextOccasionScreen"),
+  Group: later("GroupScreen"),
+  GroupEditor: later("GroupEditorScreen"),
+  GroupInvites: later("GroupInvitesScreen"),
   Chat: later("ChatScreen"),
   Item: later("ItemScreen"),
   ItemEditor: later("ItemEditorScreen"),
@@ -43,7 +42,7 @@ const SCREENS = {
   ExchangeInvites: later("ExchangeInvitesScreen"),
   Exclusions: later("ExclusionsScreen"),
   Rename: later("RenameScreen"),
-} satisfies { [Name in keyof StackRoutes]: ComponentType<ScreenFor<Name>> }
+} satisfies { [Name in keyof StackRoutes]?: ComponentType<ScreenFor<Name>> }
 
 /** A screen about another list, item or exchange is another screen. */
 function idOf({ params }: { params?: object }): string | undefined {

@@ -22,6 +22,7 @@ const CONFIG: LinkingOptions<StackRoutes>["config"] = {
     },
     List: "list/:id",
     Item: "item/:id",
+    Group: "group/:id",
     Exchange: "exchange/:id",
     Join: "join/:code?",
   },
@@ -34,13 +35,13 @@ export function stateForPath(path: string): InitialState {
 }
 
 /**
- * A browser's history outlives a sign-out. So the address names only a list or an
+ * A browser's history outlives a sign-out. So the address names only a list, group or
  * exchange opened from its tab, whose members know each other anyway: never an
  * item, and never the list that a secret giver reached through their exchange.
  */
 function discreetPath(state: Parameters<typeof getPathFromState>[0]): string {
   const [tabs, first] = state.routes
-  const isPublic = first?.name === "Exchange" || first?.name === "List"
+  const isPublic = first && ["List", "Group", "Exchange"].includes(first.name)
   return getPathFromState(
     { routes: [isPublic ? first : tabs!] } as typeof state,
     CONFIG

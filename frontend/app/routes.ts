@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
-import type { Exchange, ListDetail, OwnerItem } from "@wishlist/contract"
+import type { Exchange, OwnerItem } from "@wishlist/contract"
+import type { GroupEditing } from "@/hooks/useGroupEditor"
+import type { ListEditing } from "@/hooks/useListEditor"
 
 export type TabRoutes = Record<
   "Lists" | "ToBuy" | "Exchanges" | "Inbox" | "Settings",
@@ -13,9 +15,15 @@ type ById = { id: string }
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   List: ById
-  ListEditor: { list?: ListDetail }
+  ListEditor: ListEditing
   ListPeople: ById
+  AddHolder: ById
+  NextOccasion: ById
+  Group: ById
+  GroupEditor: GroupEditing
+  GroupInvites: ById
   Reorder: ById
+  Paste: ById
   Chat: ById
   Item: ById & { isAtComments?: boolean }
   ItemEditor: { listId: string; isSuggestion: boolean; item?: OwnerItem }

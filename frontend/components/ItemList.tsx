@@ -10,8 +10,8 @@ type Section<Item> = {
   items: Item[]
   /** Its rows show only after a tap on its title. */
   isFolded?: boolean
-  /** Stands in for the rows when there are none. Without it, the section is then left out. */
-  whenEmpty?: ReactElement
+  /** After its rows. A section with neither is left out. */
+  footer?: ReactElement | false
 }
 
 type Entry<Item> = Item | { id: string; element: ReactElement }
@@ -19,6 +19,7 @@ type Entry<Item> = Item | { id: string; element: ReactElement }
 type ItemListProps<Item> = {
   ListHeaderComponent?: ReactElement
   ListEmptyComponent?: ReactElement
+  ListFooterComponent?: ReactElement
   items?: Item[]
   /** After the items. */
   sections?: Section<Item>[]
@@ -33,6 +34,7 @@ function entryOf(id: string, element?: ReactElement | false): Entry<never>[] {
 export function ItemList<Item extends { id: string }>({
   ListHeaderComponent,
   ListEmptyComponent,
+  ListFooterComponent,
   items = [],
   sections = [],
   renderRow,
@@ -48,8 +50,8 @@ export function ItemList<Item extends { id: string }>({
   const [opened, setOpened] = useState<Record<string, boolean>>({})
 
   function entriesOf(section: Section<Item>): Entry<Item>[] {
-    const { items: rows, title, detail, isFolded, whenEmpty } = section
-    const body = rows.length > 0 ? rows : entryOf(`no ${title}`, whenEmpty)
+    const { items: rows, title, detail, isFolded, footer } = section
+    const body = [...rows, ...entryOf(`after ${title}`, footer)]
     if (body.length === 0) return []
     const isOpen = !isFolded || !!opened[title]
     const heading = isFolded ? (
@@ -77,6 +79,7 @@ export function ItemList<Item extends { id: string }>({
         ...entryOf("empty", items.length === 0 && ListEmptyComponent),
         ...items,
         ...sections.flatMap(entriesOf),
+        ...entryOf("footer", ListFooterComponent),
       ]}
       render={render}
     />

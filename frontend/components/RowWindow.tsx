@@ -16,6 +16,7 @@ export function RowWindow<Entry extends { id: string }>({
     <FlatList
       data={entries}
       renderItem={({ item }) => render(item)}
+      keyboardShouldPersistTaps="handled"
       initialNumToRender={12}
       maxToRenderPerBatch={6}
       windowSize={7}

@@ -24,3 +24,5 @@ export const PRIORITIES: Record<Priority, string> = {
 /** The same words for every owner, whatever givers have done. */
 export const OWNER_PROMISE =
   "Reservations are hidden from you, so every gift stays a surprise."
+export const JOINT_PROMISE =
+  "Reservations are hidden from every owner, so each gift stays a surprise."

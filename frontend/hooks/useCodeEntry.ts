@@ -20,6 +20,8 @@ export function useCodeEntry(
   onValid: (code: string) => void
 ): Editor<{ code: string }, { code: string }> {
   return useEditor(codeEntrySchema, { code: "" }, ({ code }) =>
-    api.get("/invites/{code}", { path: { code } }).then(() => onValid(code))
+    api
+      .get("/invites/{code}/target", { path: { code } })
+      .then(() => onValid(code))
   )
 }

@@ -1,24 +1,23 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import {
+  DEFAULT_INVITE_DAYS,
   formatInviteCode,
   type Invite,
   type InviteTarget,
-  type NewInvite,
 } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
 import { patch } from "@/api/cache/query-client"
 import { askFirst } from "@/api/overlays"
 import { api } from "@/api/rest/client"
+import { rememberWay } from "./useJoin"
 import { useWrite } from "./useWrite"
 
 /** An invite that ends sooner could be over before it is read. */
 const WORTH_SENDING_MS = 12 * 60 * 60 * 1000
 
-export type Validity = Omit<NewInvite, keyof InviteTarget>
-
 type Invites = {
   invites: UseQueryResult<Invite[]>
-  create(validity: Validity, then?: (invite: Invite) => void): void
+  create(days: number, then?: (invite: Invite) => void): void
   /** Acts on the newest invite, and makes one first if there is none. */
   withInvite(act: (invite: Invite) => void): void
   revoke(invite: Invite): void
@@ -29,21 +28,26 @@ export function useInvites(target: InviteTarget): Invites {
   const queryKey = keys.invites(target.targetId)
   const invites = useQuery({
     queryKey,
-    queryFn: () => api.get("/invites", { query: target }),
+    queryFn: async () => {
+      const live = await api.get("/invites", { query: target })
+      for (const { code } of live) rememberWay(code, target)
+      return live
+    },
   })
 
   function drop(code: string, all: Invite[]): Invite[] {
     return all.filter((invite) => invite.code !== code)
   }
 
-  const create: Invites["create"] = (validity, then) =>
+  const create: Invites["create"] = (days, then) =>
     writer.write(async () => {
       const invite = await writer.create((key) =>
-        api.post("/invites", { body: { ...target, ...validity }, key })
+        api.post("/invites", { body: { ...target, days }, key })
       )
       patch<Invite[]>(queryKey, (all) => [invite, ...drop(invite.code, all)])
+      rememberWay(invite.code, target)
       then?.(invite)
-    }, JSON.stringify(validity))
+    }, `${days}`)
 
   return {
     invites,
@@ -53,7 +57,7 @@ export function useInvites(target: InviteTarget): Invites {
         ({ expiresAt }) => Date.parse(expiresAt) > Date.now() + WORTH_SENDING_MS
       )
       if (newest) act(newest)
-      else create({}, act)
+      else create(DEFAULT_INVITE_DAYS, act)
     },
     revoke: ({ code }) =>
       askFirst(

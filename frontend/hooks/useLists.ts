@@ -2,17 +2,22 @@ import { useNavigation } from "@react-navigation/native"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { ListDetail, ListSummary } from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
-import { forget, patch, refresh } from "@/api/cache/query-client"
+import { forget, refresh } from "@/api/cache/query-client"
 import { askFirst } from "@/api/overlays"
 import { api } from "@/api/rest/client"
-import { fetchLists, listQuery } from "@/api/rest/list-queries"
+import { listQuery } from "@/api/rest/list-queries"
+import { aboutDeleting, aboutLeaving } from "@/utils/listQuestions"
 import { useTopic } from "./useLive"
 import { useOverview } from "./useOverview"
 import { useMyId } from "./useProfile"
 import { useWrite } from "./useWrite"
 
 export function useLists(): UseQueryResult<ListSummary[]> {
-  return useOverview(keys.lists, fetchLists, ({ id }) => `list:${id}`)
+  return useOverview(
+    keys.lists,
+    () => api.get("/lists"),
+    ({ id }) => `list:${id}`
+  )
 }
 
 export function useLiveList(id: string): UseQueryResult<ListDetail> {
@@ -31,12 +36,10 @@ export function useKnownList(
   })
 }
 
-type ListHead = Pick<ListSummary, "id" | "title">
-
 /** An editor passes its own way of leaving, which lifts its guard first. */
 export function useListExits(leave = (go: () => void): void => go()): {
-  discardList(list: ListHead): void
-  leaveList(list: ListHead): void
+  discardList(list: ListDetail): void
+  leaveList(list: ListDetail): void
 } {
   const navigation = useNavigation()
   const { write } = useWrite()
@@ -45,9 +48,6 @@ export function useListExits(leave = (go: () => void): void => go()): {
   function exit(id: string, request: () => Promise<unknown>): void {
     write(async () => {
       await request()
-      patch<ListSummary[]>(keys.lists, (lists) =>
-        lists.filter((list) => list.id !== id)
-      )
       leave(() =>
         navigation.navigate("Tabs", { screen: "Lists" }, { pop: true })
       )
@@ -58,29 +58,16 @@ export function useListExits(leave = (go: () => void): void => go()): {
 
   return {
     discardList: ({ id, title }) =>
-      askFirst(
-        {
-          title: "Delete this list?",
-          message: `“${title}” and its wishes are deleted for everyone. This cannot be undone.`,
-          confirmLabel: "Delete list",
-          isDanger: true,
-        },
-        () => exit(id, () => api.delete("/lists/{id}", { path: { id } }))
+      askFirst(aboutDeleting(title), () =>
+        exit(id, () => api.delete("/lists/{id}", { path: { id } }))
       ),
-    leaveList: ({ id, title }) =>
-      askFirst(
-        {
-          title: "Leave this list?",
-          message: `You lose your reservations and purchases on “${title}”. Your comments stay, as “Former member”.`,
-          confirmLabel: "Leave list",
-          isDanger: true,
-        },
-        () =>
-          exit(id, () =>
-            api.delete("/lists/{id}/members/{profileId}", {
-              path: { id, profileId: myId! },
-            })
-          )
+    leaveList: ({ id, title, role }) =>
+      askFirst(aboutLeaving(title, role), () =>
+        exit(id, () =>
+          api.delete("/lists/{id}/members/{profileId}", {
+            path: { id, profileId: myId! },
+          })
+        )
       ),
   }
 }

@@ -12,6 +12,7 @@ export function fromCalendarDate(calendarDate: string): Date {
 
 const STYLES = {
   day: { day: "numeric", month: "short", year: "numeric" },
+  dayOfYear: { day: "numeric", month: "short" },
   time: { hour: "numeric", minute: "2-digit" },
   dayAndTime: {
     day: "numeric",
@@ -77,6 +78,24 @@ export function formatNearDate(
   if (days > 1) return `in ${days} days`
   if (days < -1) return `${-days} days ago`
   return ["yesterday", "today", "tomorrow"][days + 1]!
+}
+
+/** "25 Dec, in 12 days" for a day that is near, and otherwise its date. */
+export function formatEventDate(calendarDate: string, locale: string): string {
+  const near = formatNearDate(calendarDate, locale)
+  if (Math.abs(daysUntil(calendarDate)) > NEAR_DAYS) return near
+  return `${format(fromCalendarDate(calendarDate), "dayOfYear", locale)}, ${near}`
+}
+
+/** The first such day that is still to come. 29 February becomes 1 March in other years. */
+export function nextAnniversary(
+  calendarDate: string,
+  now = new Date()
+): string {
+  const inYear = (year: number): string =>
+    toCalendarDate(fromCalendarDate(`${year}${calendarDate.slice(4)}`))
+  const thisYear = inYear(now.getFullYear())
+  return daysUntil(thisYear, now) > 0 ? thisYear : inYear(now.getFullYear() + 1)
 }
 
 /** As much of a moment as tells it apart from now. */

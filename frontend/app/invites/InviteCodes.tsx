@@ -2,6 +2,7 @@ import {
   DEFAULT_INVITE_DAYS,
   formatInviteCode,
   INVITE_DAYS,
+  LIMITS,
   type Invite,
   type InviteTarget,
 } from "@wishlist/contract"
@@ -15,14 +16,20 @@ import { Loaded } from "@/components/Loaded"
 import { Row } from "@/components/Row"
 import { Words } from "@/components/Words"
 import { useInvites } from "@/hooks/useInvites"
+import { daysUntil } from "@/utils/dates"
 import { shareText } from "@/utils/shareText"
 import { counted } from "@/utils/words"
 import { copyText } from "../copyText"
 import { InviteRow } from "./InviteRow"
 import { QrCode } from "./QrCode"
 
+const WEEK = 7
+
 type InviteCodesProps = InviteTarget & {
   title: string
+  eventDate?: string | null
+  /** Only the buttons that send. */
+  isBrief?: boolean
   /** Nobody can join now, so invites can only be revoked. */
   isClosed?: boolean
 }
@@ -30,6 +37,8 @@ type InviteCodesProps = InviteTarget & {
 /** Leads with sending. The first tap makes the invite, so nobody has to choose an expiry. */
 export function InviteCodes({
   title,
+  eventDate,
+  isBrief,
   isClosed,
   ...target
 }: InviteCodesProps): ReactElement {
@@ -65,12 +74,18 @@ export function InviteCodes({
   }
 
   function chooseValidity(): void {
+    const eventDays = eventDate ? daysUntil(eventDate) + WEEK : 0
     const showIfOpen = scannable && picture
-    showMenu("A new invite is valid for", [
+    showMenu("How long is the new invite valid?", [
       ...INVITE_DAYS.map((days) => ({
         label: counted(days, "day"),
-        onPress: () => create({ days }, showIfOpen),
+        onPress: () => create(days, showIfOpen),
       })),
+      eventDays > 0 && {
+        label: "Until a week after the event",
+        onPress: () =>
+          create(Math.min(eventDays, LIMITS.inviteDays), showIfOpen),
+      },
     ])
   }
 
@@ -110,33 +125,37 @@ export function InviteCodes({
 
   return (
     <Loaded query={invites}>
-      {(live) => (
-        <>
-          {!isClosed && sending}
-          {live.map((invite) => (
-            <InviteRow
-              key={invite.code}
-              invite={invite}
-              onMenu={isClosed ? undefined : () => openMenu(invite)}
-              onRevoke={() => revoke(invite)}
-            />
-          ))}
-          {!isClosed && (
-            <Row
-              title={
-                live.length > 0 ? "New invite" : "Choose how long it is valid"
-              }
-              titleColor="accent"
-              detail={
-                live.length > 0
-                  ? "With a new code, valid for as long as you choose"
-                  : `Otherwise an invite lasts ${DEFAULT_INVITE_DAYS} days`
-              }
-              onPress={chooseValidity}
-            />
-          )}
-        </>
-      )}
+      {(live) =>
+        isBrief ? (
+          sending
+        ) : (
+          <>
+            {!isClosed && sending}
+            {live.map((invite) => (
+              <InviteRow
+                key={invite.code}
+                invite={invite}
+                onMenu={isClosed ? undefined : () => openMenu(invite)}
+                onRevoke={() => revoke(invite)}
+              />
+            ))}
+            {!isClosed && (
+              <Row
+                title={
+                  live.length > 0 ? "New invite" : "Choose how long it is valid"
+                }
+                titleColor="accent"
+                detail={
+                  live.length > 0
+                    ? "With a new code, valid for as long as you choose"
+                    : `Otherwise an invite lasts ${DEFAULT_INVITE_DAYS} days`
+                }
+                onPress={chooseValidity}
+              />
+            )}
+          </>
+        )
+      }
     </Loaded>
   )
 }

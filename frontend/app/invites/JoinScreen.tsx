@@ -8,6 +8,8 @@ import { useCodeEntry } from "@/hooks/useCodeEntry"
 import type { ScreenFor } from "../routes"
 import { Invitation } from "./Invitation"
 
+const SCREENS = { list: "List", group: "Group", exchange: "Exchange" } as const
+
 export function JoinScreen({
   route,
   navigation,
@@ -23,7 +25,7 @@ export function JoinScreen({
           key={code}
           code={code}
           onJoined={({ targetType, targetId }) =>
-            navigation.replace(targetType === "list" ? "List" : "Exchange", {
+            navigation.replace(SCREENS[targetType], {
               id: targetId,
             })
           }

@@ -6,7 +6,7 @@ import { Words } from "@/components/Words"
 import { useColors } from "@/hooks/useColors"
 import { counted, dotted } from "@/utils/words"
 
-type GiftMarksProps = { item: GiverItem & { commentCount?: number } }
+type GiftMarksProps = { item: GiverItem }
 
 /** Says that there is more to read before reserving, such as "she already has these". */
 export function GiftMarks({ item }: GiftMarksProps): ReactElement | null {

@@ -1,6 +1,6 @@
 import type { GiverItem } from "@wishlist/contract"
 import { memo, type ReactElement } from "react"
-import { showMenu } from "@/api/overlays"
+import { showMenu, type MenuAction } from "@/api/overlays"
 import { Badges } from "@/components/Badges"
 import { Button } from "@/components/Button"
 import { ItemFacts } from "@/components/ItemFacts"
@@ -18,6 +18,8 @@ type GiftRowProps = {
   hasThumbnail: boolean
   isOverBudget: boolean
   onOpen(id: string): void
+  /** Given to a keeper. */
+  editsOf?(item: GiverItem): MenuAction[]
 }
 
 /** An item as a giver sees it. Memoised, so that one claim redraws one row. */
@@ -26,6 +28,7 @@ export const GiftRow = memo(function GiftRow({
   hasThumbnail,
   isOverBudget,
   onOpen,
+  editsOf,
 }: GiftRowProps): ReactElement {
   const { actions, isBusy } = useClaimActions(item)
   const [first] = actions
@@ -52,7 +55,10 @@ export const GiftRow = memo(function GiftRow({
         )
       }
       onPress={() => onOpen(item.id)}
-      onMenu={first && (() => showMenu(item.title, actions))}
+      onMenu={
+        (first || editsOf) &&
+        (() => showMenu(item.title, [...actions, ...(editsOf?.(item) ?? [])]))
+      }
     >
       {/* The state has a line of its own, since "Free" beside a price reads as one. */}
       <Wrap>

@@ -1,152 +1,89 @@
-import { useNavigation } from "@react-navigation/native"
-import type { GiverList } from "@wishlist/contract"
-import { useCallback, type ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
-import { LOCALE } from "@/api/device/locale"
-import { showMenu } from "@/api/overlays"
-import { Button } from "@/components/Button"
-import { Chip } from "@/components/Chip"
+import type { GiverItem, GiverList } from "@wishlist/contract"
+import type { ReactElement } from "react"
 import { EmptyState } from "@/components/EmptyState"
-import { IconButton } from "@/components/IconButton"
 import { ItemList } from "@/components/ItemList"
-import { Notice } from "@/components/Notice"
-import { Words } from "@/components/Words"
-import { Wrap } from "@/components/Wrap"
-import { GUTTER } from "@/constants/layout"
-import { useColors } from "@/hooks/useColors"
 import { useFreeFilter } from "@/hooks/useFreeFilter"
-import { useListExits } from "@/hooks/useLists"
-import { isOverBudget, progressOf } from "@/utils/giftState"
-import { formatMoney } from "@/utils/money"
+import { openWishes } from "@/utils/describeList"
+import { isOverBudget } from "@/utils/giftState"
+import { recipientOf } from "@/utils/people"
 import { GiftRow } from "./GiftRow"
-import { GivingProgress } from "./GivingProgress"
+import { GiverNotice } from "./GiverNotice"
+import { GiverTools } from "./GiverTools"
+import { ListNote } from "./ListNote"
+import { NextOccasionOffer } from "./NextOccasionOffer"
+import { NoWishes } from "./NoWishes"
+import { useWishActions } from "./useWishActions"
 
-type GiverProps = { list: GiverList }
+type GiverViewProps = { list: GiverList }
 
-export function GiverActions({ list }: GiverProps): ReactElement {
-  const navigation = useNavigation()
-  const { leaveList } = useListExits()
+function placeOf(item: GiverItem): "wish" | "suggestion" | "received" | "past" {
+  if (item.isReceived) return "received"
+  if (item.isPast) return "past"
+  return item.isSuggestion ? "suggestion" : "wish"
+}
 
-  function openMenu(): void {
-    showMenu(list.title, [
-      {
-        label: "Who is on this list",
-        icon: "account-multiple-outline",
-        onPress: () => navigation.navigate("ListPeople", { id: list.id }),
-      },
-      list.isOnRoster && {
-        label: "Leave list",
-        icon: "logout",
-        isDanger: true,
-        onPress: () => leaveList(list),
-      },
-    ])
+/** Also a keeper's screen, whose rows can be edited as well as reserved. */
+export function GiverView({ list }: GiverViewProps): ReactElement {
+  const { open, add, editsOf } = useWishActions(list)
+  const { shown, isFreeOnly, toggle } = useFreeFilter(list.items)
+  const isKeeper = list.role === "keeper"
+  const hasPhotos = list.items.some((item) => item.thumbnailUrl)
+  const at = (place: ReturnType<typeof placeOf>): GiverItem[] =>
+    shown.filter((item) => placeOf(item) === place)
+  const suggestions = at("suggestion")
+
+  function whenEmpty(): ReactElement | undefined {
+    const hasWishes = openWishes(list).length > 0
+    if (suggestions.length > 0) return undefined
+    if (isKeeper && !hasWishes) return <NoWishes list={list} onAdd={add} />
+    const none = list.items.length > 0 ? "No wishes left" : "No wishes yet"
+    return (
+      <EmptyState
+        icon="lightbulb-outline"
+        title={hasWishes ? "Everything is taken" : none}
+        message={
+          isKeeper
+            ? "Have another idea? Add a wish."
+            : `Have an idea? ${recipientOf(list)} will not see what you suggest.`
+        }
+      />
+    )
   }
 
   return (
-    <IconButton icon="dots-vertical" label="List menu" onPress={openMenu} />
-  )
-}
-
-export function GiverView({ list }: GiverProps): ReactElement {
-  const navigation = useNavigation()
-  const colors = useColors()
-  const { shown, isFreeOnly, toggle } = useFreeFilter(list.items)
-  const { exchange, owner } = list
-  const hasPhotos = list.items.some((item) => item.thumbnailUrl)
-  const open = useCallback(
-    (id: string) => navigation.navigate("Item", { id }),
-    [navigation]
-  )
-  const suggest = (): void =>
-    navigation.navigate("ItemEditor", { listId: list.id, isSuggestion: true })
-
-  const header = (
-    <>
-      {exchange && (
-        <Notice
-          icon="incognito"
-          tone="accent"
-          text={`You drew ${owner.displayName}, with a budget of ${formatMoney(exchange.budget, exchange.currency, LOCALE)}. You reserve as “Secret giver”.`}
-        />
-      )}
-      <View style={[styles.tools, { borderBottomColor: colors.divider }]}>
-        {!!list.note && (
-          <Words selectable color="muted">
-            {list.note}
-          </Words>
-        )}
-        {list.items.length > 0 && (
-          <View style={styles.state}>
-            <View style={styles.progress}>
-              <GivingProgress {...progressOf(list.items)} />
-            </View>
-            <Chip
-              role="checkbox"
-              label="Still available"
-              isChecked={isFreeOnly}
-              onPress={toggle}
-            />
-          </View>
-        )}
-        <Wrap>
-          <Button
-            isCompact
-            label="Group chat"
-            icon="chat-outline"
-            look="plain"
-            onPress={() => navigation.navigate("Chat", { id: list.id })}
-          />
-          <Button
-            isCompact
-            label="Suggest item"
-            icon="plus"
-            look="plain"
-            onPress={suggest}
-          />
-        </Wrap>
-      </View>
-      {shown.length === 0 && (
-        <EmptyState
-          icon="lightbulb-outline"
-          title={
-            list.items.length > 0 ? "Everything is taken" : "No wishes yet"
-          }
-          message={`Have an idea? ${owner.displayName} will not see what you suggest.`}
-        />
-      )}
-    </>
-  )
-
-  return (
     <ItemList
-      items={shown.filter((item) => !item.isSuggestion)}
+      ListHeaderComponent={
+        <>
+          <GiverNotice list={list} />
+          <NextOccasionOffer list={list} />
+          <ListNote note={list.note} />
+          <GiverTools list={list} isFiltered={isFreeOnly} onFilter={toggle} />
+        </>
+      }
+      ListEmptyComponent={whenEmpty()}
+      items={at("wish")}
       sections={[
         {
           title: "Suggestions",
-          detail: `Hidden from ${owner.displayName}`,
-          items: shown.filter((item) => item.isSuggestion),
+          detail: list.forName ? undefined : `Hidden from ${recipientOf(list)}`,
+          items: suggestions,
         },
+        { title: "Received", items: at("received"), isFolded: true },
+        { title: "Past suggestions", items: at("past"), isFolded: true },
       ]}
       renderRow={(item) => (
         <GiftRow
           item={item}
           hasThumbnail={hasPhotos}
-          isOverBudget={isOverBudget(item, exchange)}
+          isOverBudget={isOverBudget(item, list.exchange)}
           onOpen={open}
+          editsOf={
+            isKeeper && !item.isSuggestion && !item.isRemoved
+              ? editsOf
+              : undefined
+          }
         />
       )}
-      ListHeaderComponent={header}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  tools: {
-    paddingHorizontal: GUTTER,
-    paddingTop: 8,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  state: { flexDirection: "row", alignItems: "center", gap: GUTTER },
-  progress: { flex: 1, minWidth: "35%" },
-})

@@ -1,33 +1,110 @@
+import type { ListDetail } from "@wishlist/contract"
 import type { ReactElement } from "react"
-import { useController } from "react-hook-form"
+import { useController, useWatch } from "react-hook-form"
 import { Button } from "@/components/Button"
 import { Choices } from "@/components/Choices"
-import { DateField } from "@/components/DateField"
+import { Field } from "@/components/Field"
 import { Form } from "@/components/Form"
 import { StackScreen } from "@/components/StackScreen"
 import { TextField } from "@/components/TextField"
-import { OCCASIONS } from "@/constants/labels"
+import type { Editor } from "@/hooks/useEditor"
+import { useGroups } from "@/hooks/useGroups"
 import { useExit } from "@/hooks/useLeaveGuard"
-import { useListEditor } from "@/hooks/useListEditor"
+import { useListEditor, type ListForm } from "@/hooks/useListEditor"
 import { useListExits } from "@/hooks/useLists"
+import { useMyId } from "@/hooks/useProfile"
+import { useListGroups } from "@/hooks/useSharing"
+import { keptListWarning } from "@/utils/listQuestions"
+import { GroupChips } from "../groups/GroupChips"
 import type { ScreenFor } from "../routes"
+import { OccasionFields } from "./OccasionFields"
+
+const RECIPIENTS = { me: "Me", us: "Me and a partner", other: "Someone else" }
+
+type FieldsProps = { editor: Editor<ListForm>; list?: ListDetail }
+
+function RecipientFields({ editor }: FieldsProps): ReactElement {
+  const { field } = useController({
+    control: editor.form.control,
+    name: "recipient",
+  })
+  return (
+    <>
+      <Field
+        hint={
+          field.value === "us"
+            ? "You add your partner next. Reservations are then hidden from both of you."
+            : undefined
+        }
+      >
+        <Choices
+          label="Who is it for?"
+          options={RECIPIENTS}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Field>
+      {field.value === "other" && (
+        <TextField
+          editor={editor}
+          name="forName"
+          label="Their name"
+          autoCapitalize="words"
+          hint="Such as your child. You keep the list, see what is reserved, and can give too. This cannot be changed later."
+        />
+      )}
+    </>
+  )
+}
+
+function GroupsField({ editor, list }: FieldsProps): ReactElement | null {
+  const { control } = editor.form
+  const { field } = useController({ control, name: "sharing" })
+  const [recipient, typedName] = useWatch({
+    control,
+    name: ["recipient", "forName"],
+  })
+  const mine = useGroups().data?.map((group) => ({ ...group, isShared: false }))
+  const ofList = useListGroups(list?.id).data
+  const groups = list ? ofList : mine
+  const forName = recipient === "other" ? typedName.trim() : list?.forName
+  if (!groups?.length) return null
+  return (
+    <Field
+      label="Share with"
+      hint={forName ? keptListWarning(forName) : undefined}
+    >
+      <GroupChips
+        groups={groups}
+        unsaved={field.value}
+        onChange={(group, isShared) => {
+          const { [group.id]: _before, ...others } = field.value
+          field.onChange(
+            isShared === group.isShared
+              ? others
+              : { ...others, [group.id]: isShared }
+          )
+        }}
+      />
+    </Field>
+  )
+}
 
 export function ListEditorScreen({
   route,
   navigation,
 }: ScreenFor<"ListEditor">): ReactElement {
-  const { list } = route.params
+  const { list, exchangeId } = route.params
   const { isLeaving, exit } = useExit()
-  const editor = useListEditor(list, (id) =>
-    exit(() =>
-      list ? navigation.goBack() : navigation.replace("List", { id })
-    )
+  const editor = useListEditor(route.params, (id, isJoint) =>
+    exit(() => {
+      if (list || exchangeId) return navigation.goBack()
+      navigation.replace("List", { id })
+      if (isJoint) navigation.navigate("AddHolder", { id })
+    })
   )
-  const occasion = useController({
-    control: editor.form.control,
-    name: "occasion",
-  }).field
   const { discardList } = useListExits(exit)
+  const myId = useMyId()
 
   return (
     <StackScreen title={list ? "Edit list" : "New list"}>
@@ -39,13 +116,9 @@ export function ListEditorScreen({
           label="Title"
           placeholder="My birthday"
         />
-        <Choices
-          label="Occasion"
-          options={OCCASIONS}
-          value={occasion.value}
-          onChange={occasion.onChange}
-        />
-        <DateField editor={editor} name="eventDate" label="Event date" />
+        {!list && !exchangeId && <RecipientFields editor={editor} />}
+        <OccasionFields editor={editor} />
+        <GroupsField editor={editor} list={list} />
         <TextField
           multiline
           numberOfLines={3}
@@ -54,7 +127,7 @@ export function ListEditorScreen({
           label="Note"
           hint="Sizes, favourite colours, or what you already have."
         />
-        {list && (
+        {list?.owner.id === myId && list && (
           <Button
             label="Delete list"
             look="danger"

@@ -5,8 +5,9 @@ import { StackScreen } from "@/components/StackScreen"
 import { useLiveList } from "@/hooks/useLists"
 import { describeList } from "@/utils/describeList"
 import type { ScreenFor } from "../routes"
-import { GiverActions, GiverView } from "./GiverView"
-import { OwnerActions, OwnerView } from "./OwnerView"
+import { GiverView } from "./GiverView"
+import { ListActions } from "./ListActions"
+import { OwnerView } from "./OwnerView"
 
 export function ListScreen({ route }: ScreenFor<"List">): ReactElement {
   const query = useLiveList(route.params.id)
@@ -16,14 +17,7 @@ export function ListScreen({ route }: ScreenFor<"List">): ReactElement {
       title={data?.title ?? "List"}
       subtitle={data && describeList(data, LOCALE)}
       fetchedAt={query.dataUpdatedAt}
-      actions={
-        data &&
-        (data.role === "owner" ? (
-          <OwnerActions list={data} />
-        ) : (
-          <GiverActions list={data} />
-        ))
-      }
+      actions={data && <ListActions list={data} />}
     >
       <Loaded query={query}>
         {(list) =>

@@ -1,64 +1,100 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ListSummary } from "@wishlist/contract"
+import type { GroupSummary, ListSummary } from "@wishlist/contract"
 import type { ReactElement } from "react"
-import { SectionList, StyleSheet } from "react-native"
-import { LOCALE } from "@/api/device/locale"
 import { AddButton } from "@/components/AddButton"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
+import { ItemList } from "@/components/ItemList"
 import { Loaded } from "@/components/Loaded"
 import { Row } from "@/components/Row"
 import { RowIcon } from "@/components/RowIcon"
 import { Screen } from "@/components/Screen"
 import { Scroll } from "@/components/Scroll"
-import { SectionTitle } from "@/components/SectionTitle"
 import { Words } from "@/components/Words"
-import { OCCASION_ICONS } from "@/constants/labels"
-import { ADD_BUTTON_CLEARANCE } from "@/constants/layout"
+import { useGroups } from "@/hooks/useGroups"
 import { useLists } from "@/hooks/useLists"
-import { describeList } from "@/utils/describeList"
-import { counted, dotted } from "@/utils/words"
+import { inOrderOfDay } from "@/utils/describeList"
+import { counted } from "@/utils/words"
+import { StartGroupRow } from "../groups/StartGroupRow"
 import { JoinButton } from "../invites/JoinButton"
-import { GivingProgress } from "./GivingProgress"
+import { ListRow } from "./ListRow"
 
-const SECTIONS = [
-  {
-    role: "owner",
-    title: "My lists",
-    empty: "Make a list with the + button, then share it.",
-  },
-  {
-    role: "participant",
-    title: "Shared with me",
-    empty: "Lists that you join appear here.",
-  },
-]
-
-function ListRow({ list }: { list: ListSummary }): ReactElement {
-  const navigation = useNavigation()
+function hint(text: string): ReactElement {
   return (
-    <Row
-      title={list.title}
-      detail={dotted(
-        describeList(list, LOCALE),
-        counted(list.itemCount, "item")
-      )}
-      leading={<RowIcon name={OCCASION_ICONS[list.occasion]} />}
-      onPress={() => navigation.navigate("List", { id: list.id })}
-    >
-      {list.role === "participant" && list.itemCount > 0 && (
-        <GivingProgress {...list} />
-      )}
-    </Row>
+    <Block>
+      <Words kind="detail">{text}</Words>
+    </Block>
   )
 }
 
 export function ListsScreen(): ReactElement {
   const navigation = useNavigation()
   const query = useLists()
+  const groups = useGroups().data ?? []
   const create = (): void => navigation.navigate("ListEditor", {})
   const join = (): void => navigation.navigate("Join", {})
+
+  function renderRow(row: ListSummary | GroupSummary): ReactElement {
+    if ("title" in row) return <ListRow list={row} />
+    return (
+      <Row
+        title={row.name}
+        detail={counted(row.memberCount, "member")}
+        leading={<RowIcon name="account-group-outline" tone="neutral" />}
+        onPress={() => navigation.navigate("Group", { id: row.id })}
+      />
+    )
+  }
+
+  function renderLists(lists: ListSummary[]): ReactElement {
+    const ordered = inOrderOfDay(lists)
+    const mine = ordered.filter(({ role }) => role !== "participant")
+    const shared = ordered.filter(({ role }) => role === "participant")
+    // Someone with one list has no use for groups, and reads nothing of them.
+    const hasUseForGroups = groups.length > 0 || lists.length > 1
+    return (
+      <>
+        <ItemList
+          sections={[
+            {
+              title: "My lists",
+              items: mine,
+              footer:
+                mine.length === 0 &&
+                hint("Make a list with the + button, then share it."),
+            },
+            {
+              title: "Shared with me",
+              items: shared,
+              footer:
+                shared.length === 0 && hint("Lists that you join appear here."),
+            },
+            {
+              title: "Groups",
+              items: groups,
+              footer: hasUseForGroups && <StartGroupRow />,
+            },
+          ]}
+          renderRow={renderRow}
+        />
+        <AddButton label="New list" onPress={create} />
+      </>
+    )
+  }
+
+  const welcome = (
+    <Scroll>
+      <EmptyState
+        icon="gift-outline"
+        title="No lists yet"
+        message="Write down what you wish for and share it. You will not see who reserves what."
+      >
+        <Button label="Create your first list" onPress={create} />
+        <Button label="I have an invite code" look="plain" onPress={join} />
+      </EmptyState>
+    </Scroll>
+  )
 
   return (
     <Screen
@@ -69,52 +105,9 @@ export function ListsScreen(): ReactElement {
     >
       <Loaded query={query}>
         {(lists) =>
-          lists.length === 0 ? (
-            <Scroll>
-              <EmptyState
-                icon="gift-outline"
-                title="No lists yet"
-                message="Write down what you wish for and share it. You will not see who reserves what."
-              >
-                <Button label="Create your first list" onPress={create} />
-                <Button
-                  label="I have an invite code"
-                  look="plain"
-                  onPress={join}
-                />
-              </EmptyState>
-            </Scroll>
-          ) : (
-            <>
-              <SectionList
-                sections={SECTIONS.map((section) => ({
-                  ...section,
-                  data: lists.filter(({ role }) => role === section.role),
-                }))}
-                stickySectionHeadersEnabled={false}
-                renderSectionHeader={({ section }) => (
-                  <SectionTitle title={section.title} />
-                )}
-                renderSectionFooter={({ section }) =>
-                  section.data.length > 0 ? null : (
-                    <Block>
-                      <Words kind="detail">{section.empty}</Words>
-                    </Block>
-                  )
-                }
-                renderItem={({ item }) => <ListRow list={item} />}
-                initialNumToRender={16}
-                contentContainerStyle={styles.content}
-              />
-              <AddButton label="New list" onPress={create} />
-            </>
-          )
+          lists.length + groups.length === 0 ? welcome : renderLists(lists)
         }
       </Loaded>
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
-})

@@ -1,128 +1,50 @@
-import { useNavigation } from "@react-navigation/native"
-import type { OwnerItem, OwnerList } from "@wishlist/contract"
-import { useCallback, type ReactElement } from "react"
-import useLatestCallback from "use-latest-callback"
-import { showMenu } from "@/api/overlays"
+import type { OwnerList } from "@wishlist/contract"
+import type { ReactElement } from "react"
 import { AddButton } from "@/components/AddButton"
-import { Block } from "@/components/Block"
-import { Button } from "@/components/Button"
-import { EmptyState } from "@/components/EmptyState"
-import { IconButton } from "@/components/IconButton"
 import { ItemList } from "@/components/ItemList"
 import { Notice } from "@/components/Notice"
-import { Words } from "@/components/Words"
-import { OWNER_PROMISE } from "@/constants/labels"
-import { useDeleteItem } from "@/hooks/useItem"
-import { useListExits } from "@/hooks/useLists"
-import { useReorder } from "@/hooks/useReorder"
+import { JOINT_PROMISE, OWNER_PROMISE } from "@/constants/labels"
+import { ListNote } from "./ListNote"
+import { NextOccasionOffer } from "./NextOccasionOffer"
+import { NoWishes } from "./NoWishes"
+import { useWishActions } from "./useWishActions"
 import { WishRow } from "./WishRow"
 
-type OwnerProps = { list: OwnerList }
+type OwnerViewProps = { list: OwnerList }
 
-export function OwnerActions({ list }: OwnerProps): ReactElement {
-  const navigation = useNavigation()
-  const { discardList } = useListExits()
-  const { id } = list
-
-  function openMenu(): void {
-    showMenu(list.title, [
-      {
-        label: "Edit list",
-        icon: "pencil-outline",
-        onPress: () =>
-          navigation.navigate("ListEditor", { list: { ...list, items: [] } }),
-      },
-      list.items.length > 1 && {
-        label: "Reorder wishes",
-        icon: "sort",
-        onPress: () => navigation.navigate("Reorder", { id }),
-      },
-      {
-        label: "Delete list",
-        icon: "trash-can-outline",
-        isDanger: true,
-        onPress: () => discardList(list),
-      },
-    ])
-  }
-
-  return (
-    <>
-      <Button
-        isCompact
-        label="Share"
-        look="tonal"
-        onPress={() => navigation.navigate("ListPeople", { id })}
-      />
-      <IconButton icon="dots-vertical" label="List menu" onPress={openMenu} />
-    </>
-  )
-}
-
-export function OwnerView({ list }: OwnerProps): ReactElement {
-  const navigation = useNavigation()
-  const deleteItem = useDeleteItem()
-  const { movesFor } = useReorder(list)
-  const edit = (item?: OwnerItem): void =>
-    navigation.navigate("ItemEditor", {
-      listId: list.id,
-      isSuggestion: false,
-      item,
-    })
-
-  const openMenu = useLatestCallback((item: OwnerItem) =>
-    showMenu(item.title, [
-      { label: "Edit", icon: "pencil-outline", onPress: () => edit(item) },
-      ...movesFor(item),
-      {
-        label: "Delete",
-        icon: "trash-can-outline",
-        isDanger: true,
-        onPress: () => deleteItem(item),
-      },
-    ])
-  )
-  const open = useCallback(
-    (id: string) => navigation.navigate("Item", { id }),
-    [navigation]
-  )
+export function OwnerView({ list }: OwnerViewProps): ReactElement {
+  const { open, add, editsOf } = useWishActions(list)
+  const wanted = list.items.filter((item) => !item.isReceived)
+  const received = list.items.filter((item) => item.isReceived)
   const hasPhotos = list.items.some((item) => item.thumbnailUrl)
 
   return (
     <>
       <ItemList
-        items={list.items}
+        ListHeaderComponent={
+          <>
+            <Notice
+              icon="eye-off-outline"
+              tone="accent"
+              text={list.holders.length > 1 ? JOINT_PROMISE : OWNER_PROMISE}
+            />
+            <NextOccasionOffer list={list} />
+            <ListNote note={list.note} />
+          </>
+        }
+        ListEmptyComponent={<NoWishes list={list} onAdd={add} />}
+        items={wanted}
+        sections={[{ title: "Received", items: received, isFolded: true }]}
         renderRow={(item) => (
           <WishRow
             item={item}
             hasThumbnail={hasPhotos}
             onOpen={open}
-            onMenu={openMenu}
+            editsOf={editsOf}
           />
         )}
-        ListHeaderComponent={
-          <>
-            <Notice icon="eye-off-outline" tone="accent" text={OWNER_PROMISE} />
-            {!!list.note && (
-              <Block>
-                <Words selectable color="muted">
-                  {list.note}
-                </Words>
-              </Block>
-            )}
-            {list.items.length === 0 && (
-              <EmptyState
-                icon="gift-outline"
-                title="No wishes yet"
-                message="A title is enough. Or paste a link from a shop."
-              >
-                <Button label="Add your first wish" onPress={edit} />
-              </EmptyState>
-            )}
-          </>
-        }
       />
-      {list.items.length > 0 && <AddButton label="Add a wish" onPress={edit} />}
+      {wanted.length > 0 && <AddButton label="Add a wish" onPress={add} />}
     </>
   )
 }

@@ -1,5 +1,6 @@
 import type { OwnerItem } from "@wishlist/contract"
 import { memo, type ReactElement } from "react"
+import { showMenu, type MenuAction } from "@/api/overlays"
 import { ItemFacts } from "@/components/ItemFacts"
 import { Row } from "@/components/Row"
 import { Wrap } from "@/components/Wrap"
@@ -9,7 +10,7 @@ type WishRowProps = {
   item: OwnerItem
   hasThumbnail: boolean
   onOpen(id: string): void
-  onMenu(item: OwnerItem): void
+  editsOf(item: OwnerItem): MenuAction[]
 }
 
 /** A wish as its owner sees it. Memoised, since a scrolling list asks for every row again. */
@@ -17,15 +18,16 @@ export const WishRow = memo(function WishRow({
   item,
   hasThumbnail,
   onOpen,
-  onMenu,
+  editsOf,
 }: WishRowProps): ReactElement {
   return (
     <Row
       testID="item"
       title={item.title}
+      titleColor={item.isReceived ? "muted" : "text"}
       leading={hasThumbnail && <Thumbnail uri={item.thumbnailUrl} />}
       onPress={() => onOpen(item.id)}
-      onMenu={() => onMenu(item)}
+      onMenu={() => showMenu(item.title, editsOf(item))}
     >
       <Wrap>
         <ItemFacts item={item} hasQuantity hasShop />

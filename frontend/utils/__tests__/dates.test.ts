@@ -1,4 +1,4 @@
-import { formatNearDate } from "../dates"
+import { formatNearDate, nextAnniversary } from "../dates"
 
 test.each([
   ["2031-03-20", "today"],
@@ -12,4 +12,13 @@ test.each([
     expect(formatNearDate(date, "en-GB", new Date(2031, 2, 20, hour))).toBe(
       words
     )
+})
+
+test.each([
+  ["2030-12-25", "2031-12-25"],
+  ["2031-03-19", "2032-03-19"],
+  ["2031-03-20", "2032-03-20"],
+  ["2028-02-29", "2032-02-29"],
+])("the day after %s comes round on %s", (date, next) => {
+  expect(nextAnniversary(date, new Date(2031, 2, 20))).toBe(next)
 })
