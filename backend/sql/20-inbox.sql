@@ -32,7 +32,7 @@ begin
       select exchange_id from drawn_lists where list_id = entry.list_id and profile_id = p.id limit 1
     ) end),
     -- The lists that someone gets by joining a group are no news to them.
-    entry.kind = 'list_shared' and p.id = me()
+    entry.kind = 'list_shared' and p.id is not distinct from me()
   from profiles p
   where p.id = any (recipients) and wants(p, entry.kind)
   order by p.id

@@ -45,7 +45,7 @@ create trigger tell_claimants before delete on lists
 
 -- The members that every reply about a list starts with.
 create view list_heads with (security_invoker) as
-  select l.id, l.event_date, l.note, concat(
+  select l.id, l.event_date, l.note, l.created_at, concat(
     '"id":"', l.id, '","title":', to_json(l.title), ',"occasion":"', l.occasion,
     '","eventDate":', coalesce(to_json(l.event_date), 'null'),
     ',"forName":', coalesce(to_json(l.for_name), 'null'),

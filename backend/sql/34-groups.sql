@@ -65,12 +65,11 @@ declare
   newcomers uuid[];
 begin
   with seated as (
-    insert into list_members (list_id, profile_id, display_name, role, is_direct)
-    select list, g.profile_id, g.display_name, 'participant', false
+    insert into list_members (list_id, profile_id, display_name, role, is_direct, joined_at)
+    select list, g.profile_id, g.display_name, 'participant', false, now()
     from group_members g
     where g.group_id = the_group and g.profile_id = any (people)
       and not exists (select from list_bars b where b.list_id = list and b.profile_id = g.profile_id)
-    order by g.joined_at
     on conflict (list_id, profile_id) do nothing
     returning profile_id
   )

@@ -37,8 +37,9 @@ begin
   );
   delete from list_members where profile_id = me();
   update list_members m set is_maker = true
-  where list_id = any (made)
-    and held_since = (select min(held_since) from list_members where list_id = m.list_id and held_since is not null);
+  where list_id = any (made) and profile_id = (
+    select profile_id from list_members where list_id = m.list_id and held_since is not null order by held_since limit 1
+  );
   perform lose_claims(list_id, array[id]) from aliases where profile_id = me();
 end $$;
 

@@ -149,7 +149,8 @@ begin
       ), '}'
     ), ',' order by
       -- A day of grace, since the server does not know the caller's time zone.
-      h.event_date < current_date - 1 is true, abs(h.event_date - (current_date - 1)), mine.joined_at desc
+      h.event_date < current_date - 1 is true, abs(h.event_date - (current_date - 1)),
+      mine.joined_at desc, h.created_at desc
     ), ']')
     from list_members mine join list_heads h on h.id = mine.list_id
     where mine.profile_id = me()

@@ -14,7 +14,11 @@ export type ErrorReply = z.infer<typeof errorSchema>
 export function messagesByField(error: z.ZodError): Record<string, string> {
   const fields: Record<string, string> = {}
   for (const { path, message } of error.issues) {
-    fields[typeof path[0] === "string" ? path[0] : "body"] ??= message
+    const [first] = path
+    if (typeof first === "string") fields[first] ??= message
+    else if (typeof first === "number")
+      fields.body ??= `Entry ${first + 1}: ${message}`
+    else fields.body ??= message
   }
   return fields
 }

@@ -9,16 +9,20 @@ function roster(
   listId: string,
   onlyId?: string
 ): Promise<Member[]> {
-  return tables
-    .selectFrom("listMembers")
-    .select(["profileId as id", "displayName", "role", "joinedAt"])
-    .where("listId", "=", listId)
-    .$if(onlyId !== undefined, (query) =>
-      query.where("profileId", "=", onlyId!)
-    )
-    .orderBy("heldSince")
-    .orderBy("joinedAt")
-    .execute()
+  return (
+    tables
+      .selectFrom("listMembers")
+      .select(["profileId as id", "displayName", "role", "joinedAt"])
+      .where("listId", "=", listId)
+      .$if(onlyId !== undefined, (query) =>
+        query.where("profileId", "=", onlyId!)
+      )
+      .orderBy("heldSince")
+      .orderBy("joinedAt")
+      // A group's members get their seats at the same moment.
+      .orderBy("displayName")
+      .execute()
+  )
 }
 
 export function listMembers(caller: Caller, listId: string): Promise<Member[]> {

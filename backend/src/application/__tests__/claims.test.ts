@@ -243,3 +243,14 @@ describe.each(["leaves", "is removed"])("a giver who %s", (how) => {
     expect(await ben.get("/claims")).toEqual([])
   })
 })
+
+test("someone who asks for more than is left reads how many are", async () => {
+  const { ben, clara, item } = await family(server, SIX_GLASSES)
+  const path = `/items/${item.id}/claims`
+  await ben.post(path, { qty: 4 })
+  const refusal = async (qty) =>
+    (await clara.send("POST", path, { qty })).body.message
+  expect(await refusal(3)).toBe("Only 2 are left")
+  await clara.post(path)
+  expect(await refusal(3)).toBe("Only 1 is left")
+})

@@ -220,3 +220,30 @@ describe("deleting an account", () => {
     ])
   })
 })
+
+test("an exclusion waits for a member who leaves and comes back", async () => {
+  const [olga, ben, clara] = await signUpAll(server, "Olga", "Ben", "Clara")
+  const { path, code } = await startExchange(olga, [ben, clara])
+  const couple = { giverId: ben.id, receiverId: clara.id }
+  await olga.put(`${path}/exclusions`, [couple])
+  await clara.delete(`${path}/members/${clara.id}`)
+  await olga.put(`${path}/exclusions`, [])
+  await clara.post(`/invites/${code}/join`)
+  expect(await olga.get(`${path}/exclusions`)).toEqual([couple])
+})
+
+test("the organizer deletes an exchange unless it is drawn, and its members are told", async () => {
+  const [olga, ben, clara] = await signUpAll(server, "Olga", "Ben", "Clara")
+  const { path, code } = await startExchange(olga, [ben, clara])
+  expect(await ben.outcome("DELETE", path)).toBe("403 organizer_only")
+  await olga.post(`${path}/draw`)
+  expect(await olga.outcome("DELETE", path)).toBe("409 exchange_drawn")
+  expect((await ben.get(`/invites/${code}`)).exchangeState).toBe("drawn")
+
+  await olga.post(`${path}/close`)
+  await olga.delete(path)
+  expect(await ben.get("/exchanges")).toEqual([])
+  expect(await ben.get("/notifications")).toMatchObject([
+    { kind: "exchange_deleted", subject: "Winter", exchangeId: null },
+  ])
+})

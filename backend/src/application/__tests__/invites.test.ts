@@ -150,3 +150,19 @@ test("a full list takes nobody new", async () => {
   ).toBe("409 group_full")
   expect(await ben.outcome("POST", `/invites/${code}/join`)).toBe("200")
 })
+
+test("a link that has ended is still the way back for a member, and for nobody else", async () => {
+  const { anna, ben, list, code } = await family(server)
+  await anna.delete(`/invites/${code}`)
+  await server.sql("update invites set expires_at = now() where code = $1", [
+    code,
+  ])
+  await server.services.database.call("sweep_expired")
+
+  for (const person of [anna, ben])
+    expect((await person.get(`/invites/${code}/target`)).targetId).toBe(list.id)
+  const stranger = await signUp(server, "Stranger")
+  expect(await stranger.outcome("GET", `/invites/${code}/target`)).toBe(
+    "410 invite_invalid"
+  )
+})
