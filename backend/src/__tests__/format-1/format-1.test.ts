@@ -1,15 +1,12 @@
-import { execFileSync } from "node:child_process"
 import fs from "node:fs"
-import path from "node:path"
-import { brotliDecompressSync, gunzipSync } from "node:zlib"
+import { gunzipSync } from "node:zlib"
 import { afterAll, beforeAll, describe, expect, inject, test } from "vitest"
-import { findPostgres } from "../../../../scripts/programs.mjs"
 import { readSettings } from "../../settings"
 import { clientFor } from "../support/client"
 import { createDatabase } from "../support/cluster"
 import { cleanUp, runCommand, scratchFolder } from "../support/process"
 import { startTestServer, useServer } from "../support/server"
-import { readAll, stored } from "./reading"
+import { fillAsReleased, readAll, stored } from "./reading"
 import { DESCRIBE_SCHEMA } from "./schema"
 
 // What release 0.1.0 stored has to open in every later one.
@@ -26,29 +23,32 @@ const emptyTarget = async () =>
     ? { DATABASE_URL: await createDatabase(clusterUrl) }
     : { DATA_DIR: scratchFolder() }
 
-function unpackFolder({ DATA_DIR }) {
-  execFileSync("tar", ["-xf", "-"], {
-    cwd: DATA_DIR,
-    input: brotliDecompressSync(fs.readFileSync(stored("folder.tar.br"))),
-  })
-}
-
-function loadDump({ DATABASE_URL }) {
-  // A dump holds no roles. The fresh server has made them for the whole cluster.
-  execFileSync(
-    path.join(findPostgres(), "psql"),
-    ["--no-psqlrc", "--set=ON_ERROR_STOP=1", DATABASE_URL],
-    { input: gunzipSync(fs.readFileSync(stored("postgres.sql.gz"))) }
-  )
-}
-
 async function restore(env) {
   const args = ["restore", stored("family.backup")]
   expect(await runCommand(args, env)).toMatchObject({ exitCode: 0, stderr: "" })
 }
 
+function withIntendedChanges(then) {
+  const expected = structuredClone(then)
+  if (!Array.isArray(then["/claims"])) return expected
+  // A flag that is false is left out.
+  for (const { item } of expected["/claims"])
+    if (!item.isRemoved) delete item.isRemoved
+  // An entry has no link to what its reader cannot open.
+  for (const entry of expected["/notifications"]) {
+    for (const [id, resource] of [
+      ["listId", "lists"],
+      ["itemId", "items"],
+      ["exchangeId", "exchanges"],
+    ])
+      if (then[`/${resource}/${entry[id]}`] === "404 not_found")
+        entry[id] = null
+  }
+  return expected
+}
+
 describe.each([
-  clusterUrl ? ["database", loadDump] : ["data folder", unpackFolder],
+  [clusterUrl ? "database" : "data folder", fillAsReleased],
   ["backup", restore],
 ])("a %s of release 0.1.0", (_name, fill) => {
   let server
@@ -66,7 +66,7 @@ describe.each([
       const then = replies[name]
       const now = await readAll(server, tokens[name], Object.keys(then))
       // Replies may gain fields.
-      expect(now).toMatchObject(then)
+      expect(now).toMatchObject(withIntendedChanges(then))
     }
   )
 
