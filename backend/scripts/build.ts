@@ -10,7 +10,11 @@ for (const folder of ["migrations", "sql"])
   fs.cpSync(`backend/${folder}`, `dist/${folder}`, { recursive: true })
 
 await build({
-  entryPoints: ["backend/src/main.ts"],
+  entryPoints: {
+    main: "backend/src/main.ts",
+    "pglite-thread": "backend/src/infrastructure/threads/pglite.ts",
+    "heic-thread": "backend/src/infrastructure/threads/heic.ts",
+  },
   outdir: "dist/server",
   outExtension: { ".js": ".mjs" },
   bundle: true,

@@ -1,5 +1,5 @@
 import { found } from "../domain/refusal"
-import { requireAuthor } from "./access"
+import { holdItem } from "./access"
 import { readItem, type ItemReply } from "./items"
 import type { Caller, StoredImage } from "./ports"
 
@@ -10,7 +10,7 @@ export function setImage(
   stored: StoredImage | null
 ): Promise<ItemReply> {
   return caller.transaction(async (tables) => {
-    await requireAuthor(tables, itemId)
+    await holdItem(tables, itemId, "edit")
     await tables.deleteFrom("itemImages").where("itemId", "=", itemId).execute()
     const image =
       stored &&

@@ -34,7 +34,7 @@ async function open(upload: Buffer): Promise<Sharp> {
 }
 
 /** Upright and shrunk. Encoding anew leaves all metadata behind. */
-export async function prepareImage(upload: Buffer): Promise<StoredImage> {
+async function shrink(upload: Buffer): Promise<StoredImage> {
   try {
     const image = await (
       await open(upload)
@@ -53,4 +53,16 @@ export async function prepareImage(upload: Buffer): Promise<StoredImage> {
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal("invalid_image")
   }
+}
+
+let previous: Promise<unknown> = Promise.resolve()
+
+/** One at a time, since a small file can take hundreds of megabytes to decode. */
+export function prepareImage(upload: Buffer): Promise<StoredImage> {
+  const prepared = previous.then(() => shrink(upload))
+  previous = prepared.then(
+    () => {},
+    () => {}
+  )
+  return prepared
 }

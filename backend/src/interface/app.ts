@@ -71,6 +71,6 @@ export async function buildApp({
       }
     })
   }
-  await servePages(app, webDir)
+  await servePages(app, webDir, services)
   return app
 }

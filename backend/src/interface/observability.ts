@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from "node:timers/promises"
 import type { FastifyInstance } from "fastify"
 import type { Database } from "../application/ports"
 import { Refusal } from "../domain/refusal"
 import { hashSecret } from "../domain/secrets"
 import { tokenOf } from "./register-route"
 import type { Hub } from "./socket/hub"
+
+const HEALTHY_WITHIN_MS = 3000
 
 /** Logs the route's pattern, since an address can hold an invite code or an id. */
 export function logRequests(app: FastifyInstance): void {
@@ -22,11 +25,16 @@ export function logRequests(app: FastifyInstance): void {
 }
 
 export function serveHealth(app: FastifyInstance, database: Database): void {
+  let check: Promise<unknown> | undefined
   app.get(
     "/healthz",
     { exposeHeadRoute: true, config: { rateLimit: false } },
     async (_request, reply) => {
-      await database.call("me")
+      // Requests share one check, so that they do not pile up behind a long statement.
+      check ??= database.call("me").finally(() => (check = undefined))
+      const isLate = sleep(HEALTHY_WITHIN_MS, true, { ref: false })
+      if (await Promise.race([check.then(() => false), isLate]))
+        throw new Refusal("unavailable")
       return reply.header("cache-control", "no-store").send({ status: "ok" })
     }
   )

@@ -38,8 +38,6 @@ export async function protect(
         frameAncestors: ["'none'"],
       },
     },
-    // It would cut a social login's pop-up off from the page that opened it.
-    crossOriginOpenerPolicy: false,
     strictTransportSecurity: settings.publicUrl?.startsWith("https:")
       ? { includeSubDomains: false }
       : false,

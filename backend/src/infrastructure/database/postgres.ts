@@ -4,8 +4,7 @@ import type { Logger } from "pino"
 import { SetupError } from "../../domain/setup-error"
 import {
   CHANNEL,
-  prepareConnection,
-  types,
+  createPool,
   withClient,
   type Engine,
   type Listener,
@@ -19,21 +18,19 @@ export async function connectPostgres(
 ): Promise<Engine> {
   const config: pg.ClientConfig = {
     connectionString,
-    types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
   }
-  const pool = new pg.Pool({
-    ...config,
-    max: 10,
-    idleTimeoutMillis: 600_000,
-    statement_timeout: 30_000,
-    onConnect: prepareConnection,
-  })
-  // Unhandled, a connection that breaks between two queries would end the process.
-  pool.on("connect", (client) => client.on("error", () => {}))
-  pool.on("error", (err) => log.warn({ err }, "database connection lost"))
+  const pool = createPool(
+    {
+      ...config,
+      max: 10,
+      idleTimeoutMillis: 600_000,
+      statement_timeout: 30_000,
+    },
+    log
+  )
 
   try {
     await withClient(pool, async (client) => {
@@ -84,6 +81,7 @@ export async function connectPostgres(
   return {
     pool,
     listen,
+    hasRoom: () => true,
     async close() {
       isClosed = true
       await Promise.all([listening?.end(), pool.end()])

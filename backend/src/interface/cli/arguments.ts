@@ -1,6 +1,14 @@
 import { SetupError } from "../../domain/setup-error"
 import { describeSettings, readSettings } from "../../settings"
-import { COMMANDS } from "./commands"
+import { COMMANDS, type Command } from "./commands"
+
+function usage(
+  name: string,
+  { argument, isArgumentOptional }: Command
+): string {
+  if (!argument) return name
+  return isArgumentOptional ? `${name} [${argument}]` : `${name} <${argument}>`
+}
 
 function help(): string {
   const row = (name: string, text: string): string =>
@@ -9,8 +17,8 @@ function help(): string {
     "Usage: group-gift-wishlist [command]",
     "",
     "Commands:",
-    ...Object.entries(COMMANDS).map(([name, { argument, summary }]) =>
-      row(argument ? `${name} <${argument}>` : name, summary)
+    ...Object.entries(COMMANDS).map(([name, command]) =>
+      row(usage(name, command), command.summary)
     ),
     "",
     "Settings, as environment variables:",
@@ -28,7 +36,11 @@ export async function runCommandLine(
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined
   if (!command)
     throw new SetupError(`There is no command "${name}". See --help.`)
-  if (rest.length !== (command.argument ? 1 : 0)) {
+  const most = command.argument ? 1 : 0
+  if (
+    rest.length > most ||
+    (rest.length < most && !command.isArgumentOptional)
+  ) {
     throw new SetupError(
       `${name} takes ${command.argument ? `one ${command.argument}` : "no arguments"}. See --help.`
     )

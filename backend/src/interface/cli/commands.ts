@@ -1,21 +1,13 @@
-import fs from "node:fs"
 import closeWithGrace from "close-with-grace"
-import { SetupError } from "../../domain/setup-error"
-import {
-  restoreBackup,
-  writeBackup,
-} from "../../infrastructure/database/backup"
-import type { Engine } from "../../infrastructure/database/engine"
-import { migrate } from "../../infrastructure/database/migrate"
-import { openEngine } from "../../infrastructure/database/open"
-import { jsonLogger } from "../../infrastructure/logger"
 import { startServer, type Server } from "../../server"
 import type { Settings } from "../../settings"
+import { backUp, restore } from "./backups"
 import { seedDemo } from "./demo"
 
 export type Command = {
   /** The name of its one argument, if it takes one. */
   argument?: string
+  isArgumentOptional?: boolean
   summary: string
   run(settings: Settings, argument: string): Promise<void>
 }
@@ -43,24 +35,6 @@ function keepServing(server: Server): void {
   console.log(`Gift Wishlist is ready at ${server.services.publicUrl}`)
 }
 
-async function withEngine(
-  settings: Settings,
-  file: string,
-  work: (engine: Engine) => Promise<void>
-): Promise<void> {
-  const engine = await openEngine(settings.storage, jsonLogger("warn"))
-  try {
-    await work(engine)
-  } catch (error) {
-    if (error instanceof SetupError) throw error
-    throw new SetupError(
-      `Nothing was changed, since ${file} could not be used: ${(error as Error).message}`
-    )
-  } finally {
-    await engine.close()
-  }
-}
-
 export const COMMANDS: Record<string, Command> = {
   serve: {
     summary: "Run the server and the web app (the default)",
@@ -77,6 +51,7 @@ export const COMMANDS: Record<string, Command> = {
         ...settings,
         storage: { kind: "memory" },
         smtp: undefined,
+        signUp: "open",
         logLevel: "warn",
       })
       const guide = await seedDemo(server.services)
@@ -87,27 +62,11 @@ export const COMMANDS: Record<string, Command> = {
   backup: {
     argument: "file",
     summary: "Write all data, images included, to a new file",
-    async run(settings, file) {
-      // Opening it would make a new database, and an empty backup that looks fine.
-      const { storage } = settings
-      if (storage.kind === "folder" && !fs.existsSync(storage.path)) {
-        throw new SetupError(
-          `There is no data in ${storage.path}. Check DATA_DIR.`
-        )
-      }
-      await withEngine(settings, file, async ({ pool }) => {
-        await migrate(pool)
-        await writeBackup(pool, file)
-      })
-      console.log(`Wrote ${file}`)
-    },
+    run: backUp,
   },
   restore: {
     argument: "file",
     summary: "Load a backup into an empty database",
-    async run(settings, file) {
-      await withEngine(settings, file, ({ pool }) => restoreBackup(pool, file))
-      console.log(`Restored ${file}`)
-    },
+    run: restore,
   },
 }
