@@ -11,16 +11,21 @@ create view drawn_lists as
     select from list_bars b where b.list_id = l.list_id and b.profile_id = a.giver_id and b.is_for_good
   );
 
--- The one definition of access, with one row per person and list. A seat on the
--- roster wins over a draw, so an owner who draws their own list stays blind.
-create view list_access as
+create view access_by_seat as
   select list_id, profile_id, role, role <> 'participant' as can_edit, role = 'owner' as is_blind,
     is_maker, true as is_on_roster
-  from list_members
-  union all
-  select distinct list_id, profile_id, 'participant'::list_role, false, false, false, false
+  from list_members;
+
+-- A seat wins over a draw, so an owner who draws their own list stays blind.
+create view access_by_draw as
+  select distinct list_id, profile_id, 'participant'::list_role as role, false as can_edit, false as is_blind,
+    false as is_maker, false as is_on_roster
   from drawn_lists d
   where not exists (select from list_members m where m.list_id = d.list_id and m.profile_id = d.profile_id);
+
+-- The one definition of access, with one row per person and list. Starting up the
+-- second half takes twice as long as reading the first, so my_lists() and my_access() do so only if needed.
+create view list_access as select * from access_by_seat union all select * from access_by_draw;
 
 create type need as enum ('see', 'give', 'edit', 'make');
 
@@ -37,8 +42,12 @@ end;
 create function my_lists(the_need need) returns setof uuid
 language plpgsql stable security definer set search_path from current rows 10 as $$
 begin
-  return query
-  select list_id from list_access a where profile_id = me() and list_refusal(a, the_need) is null;
+  return query select list_id from access_by_seat a
+  where profile_id = me() and list_refusal(row(a.*), the_need) is null;
+  if exists (select from assignments where giver_id = me()) then
+    return query select list_id from access_by_draw a
+    where profile_id = me() and list_refusal(row(a.*), the_need) is null;
+  end if;
 end $$;
 
 -- All null when the caller lacks the list.
@@ -47,7 +56,10 @@ language plpgsql stable security definer set search_path from current as $$
 declare
   access list_access;
 begin
-  select * into access from list_access where list_id = list and profile_id = me();
+  select * into access from access_by_seat where list_id = list and profile_id = me();
+  if not found then
+    select * into access from access_by_draw where list_id = list and profile_id = me();
+  end if;
   return access;
 end $$;
 
