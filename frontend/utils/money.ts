@@ -1,11 +1,18 @@
 import currencyOfRegion from "country-to-currency"
 
-const FIRST = ["EUR", "USD", "GBP", "CHF", "CAD", "AUD"]
+export const COMMON_CURRENCIES = ["EUR", "USD", "GBP", "CHF", "CAD", "AUD"]
 export const CURRENCIES = [
-  ...new Set<string>([...FIRST, ...Object.values(currencyOfRegion).sort()]),
+  ...new Set<string>([
+    ...COMMON_CURRENCIES,
+    ...Object.values(currencyOfRegion).sort(),
+  ]),
 ]
 
-export function currencyOf(region: string | null): string {
+/** A tag may name only a language, such as "sv". Hermes has no Intl.Locale to say where that is spoken. */
+export function currencyOfLocale(locale: string): string {
+  const region =
+    /-([A-Z]{2})\b/.exec(locale)?.[1] ??
+    (Intl.Locale && new Intl.Locale(locale).maximize().region)
   return currencyOfRegion[region as keyof typeof currencyOfRegion] ?? "USD"
 }
 
@@ -43,7 +50,7 @@ export function decimalsOf(currency: string): number {
 }
 
 export function decimalMarkOf(locale: string): "," | "." {
-  return new Intl.NumberFormat(locale).format(1.5).includes(",") ? "," : "."
+  return formatterFor(locale, "USD").format(1.5).includes(",") ? "," : "."
 }
 
 /** A stored amount as a price field shows it. `readPrice` reads it back unchanged. */

@@ -1,10 +1,10 @@
 import { getLocales } from "expo-localization"
-import { currencyOf } from "@/utils/money"
+import { currencyOfLocale } from "@/utils/money"
 
-const [{ languageTag, currencyCode, regionCode }] = getLocales()
+const [{ languageTag, currencyCode }] = getLocales()
 
-// Some systems add a variant, as in en-US@posix, which Intl refuses.
-export const LOCALE = languageTag.split("@")[0]!
+// Some systems say en-US@posix or just C, both of which Intl refuses.
+export const LOCALE = /^[a-z]{2,3}(-[a-z\d]+)*/i.exec(languageTag)?.[0] ?? "en"
 
-/** A browser tells its region and no currency. */
-export const LOCALE_CURRENCY = currencyCode ?? currencyOf(regionCode)
+/** A browser tells no currency. */
+export const LOCALE_CURRENCY = currencyCode ?? currencyOfLocale(LOCALE)
