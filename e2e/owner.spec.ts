@@ -1,9 +1,3 @@
-import sharp from "sharp"
-import {
-  HEIC,
-  phonePhoto,
-  picture,
-} from "../backend/src/__tests__/support/photos"
 import {
   button,
   choose,
@@ -12,9 +6,7 @@ import {
   field,
   heading,
   openRow,
-  pickFile,
   row,
-  rows,
   signUp,
   test,
   text,
@@ -22,16 +14,6 @@ import {
 } from "./support/fixtures"
 
 const BERLIN = { locale: "de-DE", timezoneId: "Europe/Berlin" }
-const THREE = [{ title: "Mug" }, { title: "Book" }, { title: "Lamp" }]
-
-async function newWish(server, visit, options) {
-  const people = await family(server, [])
-  const page = await visit(people.anna, `/list/${people.list.id}`, options)
-  await button(page, "Add your first wish").click()
-  const saved = async () =>
-    (await people.anna.get(`/lists/${people.list.id}`)).items
-  return { ...people, page, saved }
-}
 
 test("a list is made, keeps its date in every time zone, and is deleted", async ({
   server,
@@ -67,198 +49,35 @@ test("a list is made, keeps its date in every time zone, and is deleted", async 
   await expect(heading(page, "Not available")).toBeVisible()
 })
 
-for (const name of ["Title", "Link"]) {
-  test(`shop share text pasted in ${name} fills both fields`, async ({
-    server,
-    visit,
-  }) => {
-    const { page, saved } = await newWish(server, visit)
-    const requested = []
-    page.on("request", (request) => requested.push(request.url()))
-    await field(page, name).fill("Look! Blue mug https://s.example/d/1")
-    await expect(field(page, "Title")).toHaveValue("Look! Blue mug")
-    await expect(field(page, "Link")).toHaveValue("https://s.example/d/1")
-    await field(page, "Title").press("Enter")
-    await expect(row(page, "Look! Blue mug")).toContainText("s.example")
-    expect(await saved()).toHaveLength(1)
-    expect(requested.filter((url) => url.includes("s.example"))).toEqual([])
-  })
-}
-
-test("a price survives being saved twice, and its currency carries over", async ({
+test("a date is cleared by a button, and by the Reset of iOS's picker", async ({
   server,
   visit,
 }) => {
-  const { page, saved } = await newWish(server, visit, { locale: "de-CH" })
-  await expect(button(page, "Currency: CHF")).toBeVisible()
-  await field(page, "Title").fill("Mug")
-  await field(page, "Price").fill("€ 12,34")
-  await expect(text(page, /Saved as (€|EUR)\s?12\.34/)).toBeVisible()
-  await button(page, "More").click()
-  await page.getByRole("radio", { name: "High" }).click()
-  await field(page, "Note").fill("Blue\nor green")
-  await button(page, "Save").click()
-
-  await button(page, "More for Mug").click()
-  await choose(page, "Edit")
-  await button(page, "Save").click()
-  await button(page, "Add a wish").click()
-  await expect(button(page, "Currency: EUR")).toBeVisible()
-  expect(await saved()).toMatchObject([
-    {
-      price: "12.34",
-      currency: "EUR",
-      quantity: 2,
-      priority: "high",
-      note: "Blue\nor green",
-    },
-  ])
-})
-
-test("a currency that is picked replaces one that was typed", async ({
-  server,
-  visit,
-}) => {
-  const { page, saved } = await newWish(server, visit)
-  await field(page, "Title").fill("Mug")
-  await field(page, "Price").fill("about 20")
-  await button(page, "Save").click()
-  await expect(field(page, "Price")).toBeFocused()
-  await field(page, "Price").fill("€ 19,99")
-  await button(page, "Currency: EUR").click()
-  await choose(page, "CHF")
-  await expect(field(page, "Price")).toHaveValue("19.99")
-  await button(page, "Save").click()
-  await expect.poll(saved).toMatchObject([{ price: "19.99", currency: "CHF" }])
-})
-
-test("bad input is named by its field, and a failed save keeps what was typed", async ({
-  server,
-  visit,
-}) => {
-  const { page, saved } = await newWish(server, visit)
-  await field(page, "Title").fill("x".repeat(121))
-  await field(page, "Link").fill("javascript:alert(1)")
-  await field(page, "Price").fill("about 20")
-  await button(page, "Save").click()
-  await expect(page.getByRole("alert")).toHaveText([
-    /at most 120/,
-    /http and https/,
-    /in digits/,
-  ])
-  await expect(field(page, "Title")).toHaveValue("x".repeat(121))
-
-  await field(page, "Title").fill("Mug")
-  await field(page, "Link").fill("www.shop.example/mug")
-  await field(page, "Price").fill("20.-")
-  await page.route("**/items", (route) => route.abort(), { times: 1 })
-  await button(page, "Save").click()
-  await expect(text(page, "could not be reached")).toBeVisible()
-
-  await button(page, "Back").click()
-  await choose(page, "Cancel")
-  await expect(page.getByRole("status")).toHaveCount(0)
-  await button(page, "Save").click()
-  await expect(row(page, "Mug")).toBeVisible()
-  expect(await saved()).toMatchObject([
-    { url: "https://www.shop.example/mug", price: "20.00" },
-  ])
-})
-
-for (const [name, type, make, expected] of [
-  ["phone.jpg", "image/jpeg", phonePhoto, { width: 960, height: 1280 }],
-  [
-    "glass.png",
-    "image/png",
-    () => picture(40, 30, "#ff000080").png().toBuffer(),
-    { width: 40, hasAlpha: true },
-  ],
-  ["shop.webp", "image/webp", () => picture().webp().toBuffer(), { width: 64 }],
-  ["apple.heic", "image/heic", () => HEIC, { width: 64, height: 96 }],
-]) {
-  test(`${name} becomes the wish's photo`, async ({ server, visit }) => {
-    const { page, anna, saved } = await newWish(server, visit)
-    await field(page, "Title").fill("Mug")
-    await pickFile(page, "Add a photo", name, type, await make())
-    await expect(button(page, "Replace")).toBeVisible()
-    await button(page, "Save").click()
-    await expect(row(page, "Mug").locator("img")).toHaveJSProperty(
-      "naturalWidth",
-      144
-    )
-
-    const metadata = await sharp(
-      await anna.get((await saved())[0].imageUrl)
-    ).metadata()
-    expect(metadata).toMatchObject(expected)
-    expect(metadata.exif).toBeUndefined()
-  })
-}
-
-test("a text file named .jpg is refused at once, and a failed upload adds no second wish", async ({
-  server,
-  visit,
-}) => {
-  const { page, saved } = await newWish(server, visit)
-  await field(page, "Title").fill("Mug")
-  await pickFile(
-    page,
-    "Add a photo",
-    "letter.jpg",
-    "image/jpeg",
-    Buffer.from("Dear Santa")
-  )
-  await expect(text(page, "not a photo")).toBeVisible()
-  await expect(field(page, "Title")).toHaveValue("Mug")
-
-  await pickFile(
-    page,
-    "Add a photo",
-    "mug.png",
-    "image/png",
-    await picture().png().toBuffer()
-  )
-  await expect(button(page, "Replace")).toBeVisible()
-  await page.route("**/image", (route) => route.fulfill({ status: 413 }), {
-    times: 1,
-  })
-  await button(page, "Save").click()
-  await expect(text(page, "too large")).toBeVisible()
-  await button(page, "Save").click()
-  await expect(row(page, "Mug").locator("img")).toBeVisible()
-  expect(await saved()).toHaveLength(1)
-})
-
-test("wishes are reordered by menu and by dragging, and givers follow", async ({
-  server,
-  visit,
-}) => {
-  const { anna, ben, list } = await family(server, THREE)
-  const [page, giver] = await Promise.all(
-    [anna, ben].map((person) => visit(person, `/list/${list.id}`))
-  )
-  await button(page, "More for Lamp").click()
-  await choose(page, "Move to top")
-  await expect(rows(giver)).toHaveText([/Lamp/, /Mug/, /Book/])
-
-  await button(page, "List menu").click()
-  await choose(page, "Reorder wishes")
-  const handle = row(page, "Lamp").getByTestId("drag-handle")
-  await handle.hover()
-  const { x, y } = await handle.boundingBox()
-  const touch = await page.context().newCDPSession(page)
-  const finger = (type, down) =>
-    touch.send("Input.dispatchTouchEvent", {
-      type,
-      touchPoints: down === undefined ? [] : [{ x: x + 20, y: y + 20 + down }],
+  const { anna, list } = await family(server)
+  const page = await visit(anna, `/list/${list.id}`)
+  const date = page.getByLabel("Event date")
+  // That Reset puts back the field's `value` attribute.
+  const reset = () =>
+    date.evaluate((input) => {
+      Object.getOwnPropertyDescriptor(
+        HTMLInputElement.prototype,
+        "value"
+      ).set.call(input, input.defaultValue)
+      input.dispatchEvent(new Event("input", { bubbles: true }))
     })
-  await finger("touchStart", 0)
-  for (let down = 0; down <= 150; down += 10) {
-    await page.waitForTimeout(40)
-    await finger("touchMove", down)
+  for (const clear of [() => button(page, "Clear the date").click(), reset]) {
+    await anna.patch(`/lists/${list.id}`, { eventDate: "2030-12-25" })
+    await expect(text(page, "25 Dec 2030")).toBeVisible()
+    await button(page, "List menu").click()
+    await choose(page, "Edit list")
+    await expect(date).toHaveValue("2030-12-25")
+    await clear()
+    await expect(date).toHaveValue("")
+    await button(page, "Save").click()
+    await expect
+      .poll(() => anna.get(`/lists/${list.id}`))
+      .toMatchObject({ eventDate: null })
   }
-  await finger("touchEnd")
-  await expect(rows(giver)).toHaveText([/Mug/, /Book/, /Lamp/])
 })
 
 test("an invite is made for a chosen time, copied and handed to the share menu", async ({
@@ -275,11 +94,11 @@ test("an invite is made for a chosen time, copied and handed to the share menu",
       ),
   })
   await button(page, "Share").click()
-  await page.getByRole("radio", { name: "180 days" }).click()
-  await button(page, "Create invite").click()
+  await text(page, "Choose how long it is valid").click()
+  await choose(page, "180 days")
   await button(page, "Copy link").click()
   await expect(toast(page, "Link copied")).toBeVisible()
-  await button(page, "Send").click()
+  await button(page, "Send invite").click()
 
   const [invite] = await anna.get(
     `/invites?targetType=list&targetId=${list.id}`

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react"
 import { useController, type FieldValues, type Path } from "react-hook-form"
+import { StyleSheet, View } from "react-native"
 import type { Editor } from "@/hooks/useEditor"
 import { DateInput } from "./DateInput"
 import { Field } from "./Field"
+import { IconButton } from "./IconButton"
 
 type DateFieldProps<Form extends FieldValues> = {
   editor: Editor<Form>
@@ -21,7 +23,27 @@ export function DateField<Form extends FieldValues>({
   })
   return (
     <Field label={label} problem={fieldState.error?.message}>
-      <DateInput label={label} value={field.value} onChange={field.onChange} />
+      <View style={styles.line}>
+        <View style={styles.input}>
+          <DateInput
+            label={label}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        </View>
+        {!!field.value && (
+          <IconButton
+            icon="close"
+            label="Clear the date"
+            onPress={() => field.onChange(null)}
+          />
+        )}
+      </View>
     </Field>
   )
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "flex-start" },
+  input: { flex: 1, gap: 6 },
+})

@@ -1,6 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker"
 import { useState, type ReactElement } from "react"
-import { Keyboard, Platform, StyleSheet, View } from "react-native"
+import { Keyboard, Platform } from "react-native"
 import { LOCALE } from "@/api/device/locale"
 import { useColors } from "@/hooks/useColors"
 import {
@@ -8,7 +8,6 @@ import {
   fromCalendarDate,
   toCalendarDate,
 } from "@/utils/dates"
-import { IconButton } from "./IconButton"
 import { PickerButton } from "./PickerButton"
 
 export type DateInputProps = {
@@ -33,22 +32,13 @@ export function DateInput({
 
   return (
     <>
-      <View style={styles.line}>
-        <PickerButton
-          label={label}
-          icon="calendar-blank"
-          placeholder="No date"
-          value={value ? formatCalendarDate(value, LOCALE) : undefined}
-          onPress={toggle}
-        />
-        {!!value && (
-          <IconButton
-            icon="close"
-            label="Clear the date"
-            onPress={() => onChange(null)}
-          />
-        )}
-      </View>
+      <PickerButton
+        label={label}
+        icon="calendar-blank"
+        placeholder="No date"
+        value={value ? formatCalendarDate(value, LOCALE) : undefined}
+        onPress={toggle}
+      />
       {openedOn && (
         <DateTimePicker
           testID="calendar"
@@ -65,7 +55,3 @@ export function DateInput({
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center" },
-})

@@ -1,8 +1,16 @@
-import type { CSSProperties, ReactElement, SyntheticEvent } from "react"
+import {
+  useEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+  type SyntheticEvent,
+} from "react"
 import { REGULAR } from "@/constants/fonts"
 import { RADIUS } from "@/constants/layout"
 import { useColors } from "@/hooks/useColors"
 import type { DateInputProps } from "./DateInput"
+
+const INCOMPLETE = "incomplete"
 
 const FIELD: CSSProperties = {
   ...REGULAR,
@@ -22,6 +30,12 @@ export function DateInput({
   onChange,
 }: DateInputProps): ReactElement {
   const colors = useColors()
+  const input = useRef<HTMLInputElement>(null)
+  // Not given to React, which would keep it in the `value` attribute: iOS's "Reset" goes back to that.
+  useEffect(() => {
+    if (value !== INCOMPLETE && input.current?.value !== value)
+      input.current!.value = value ?? ""
+  }, [value])
   const style = {
     ...FIELD,
     color: colors.text,
@@ -32,17 +46,15 @@ export function DateInput({
   // A half-typed date reads as empty, and has to be refused instead of dropped.
   function report({ currentTarget }: SyntheticEvent<HTMLInputElement>): void {
     onChange(
-      currentTarget.validity.badInput
-        ? "incomplete"
-        : currentTarget.value || null
+      currentTarget.validity.badInput ? INCOMPLETE : currentTarget.value || null
     )
   }
 
   return (
     <input
+      ref={input}
       type="date"
       aria-label={label}
-      defaultValue={value ?? ""}
       onChange={report}
       onBlur={report}
       style={style}
