@@ -12,11 +12,13 @@ import { useColors } from "@/hooks/useColors"
 type SortableWishesProps = {
   items: OwnerItem[]
   onMove(itemId: string, toIndex: number): void
+  onMenu(item: OwnerItem): void
 }
 
 export function SortableWishes({
   items,
   onMove,
+  onMenu,
 }: SortableWishesProps): ReactElement {
   const colors = useColors()
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
@@ -39,6 +41,7 @@ export function SortableWishes({
               <Row
                 testID="item"
                 title={item.title}
+                onMenu={() => onMenu(item)}
                 trailing={
                   <Sortable.Handle>
                     <View testID="drag-handle" style={styles.handle}>
