@@ -5,15 +5,16 @@ import { LOCALE } from "@/api/device/locale"
 import { showMenu } from "@/api/overlays"
 import { GAP } from "@/constants/layout"
 import type { Editor } from "@/hooks/useEditor"
+import { MONEY_FIELDS, type MoneyFieldName } from "@/utils/formSchemas"
 import { amountForEditing, CURRENCIES, formatMoney } from "@/utils/money"
-import { readPrice } from "@/utils/readPrice"
+import { readPrice, type PriceReading } from "@/utils/readPrice"
 import { Field } from "./Field"
 import { PickerButton } from "./PickerButton"
 import { TextField } from "./TextField"
 
 type MoneyFieldProps<Form extends { currency: string }> = {
   editor: Editor<Form>
-  name: Path<Form>
+  name: Path<Form> & MoneyFieldName
   label: string
 }
 
@@ -26,7 +27,9 @@ export function MoneyField<Form extends { currency: string }>({
   const { control } = editor.form
   const { field } = useController({ control, name: "currency" as Path<Form> })
   const typed = useController({ control, name }).field
-  const price = readPrice(typed.value, field.value, LOCALE)
+  const readIn = (code: string): PriceReading =>
+    readPrice(typed.value, code, LOCALE, MONEY_FIELDS[name])
+  const price = readIn(field.value)
   const currency: string = "currency" in price ? price.currency : field.value
   const hint =
     "amount" in price && price.amount
@@ -36,7 +39,7 @@ export function MoneyField<Form extends { currency: string }>({
   function setCurrency(code: string): void {
     field.onChange(code)
     // A typed sign, as in "€ 20", would overrule the choice.
-    const reading = readPrice(typed.value, code, LOCALE)
+    const reading = readIn(code)
     if ("amount" in reading && reading.currency !== code)
       typed.onChange(amountForEditing(reading.amount, LOCALE))
   }

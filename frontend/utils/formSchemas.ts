@@ -1,15 +1,13 @@
 import {
-  findLinks,
-  productLink,
-  tidyLine,
+  budgetSchema,
   itemFieldsSchema,
+  moneySchema,
   newExchangeSchema,
   type ItemFields,
   type NewExchange,
 } from "@wishlist/contract"
 import { z } from "zod"
 import { readPrice } from "./readPrice"
-import { titleOfLink } from "./titleOfLink"
 
 // Each form turns what was typed into the API's input, and leaves the rules to the contract.
 
@@ -23,32 +21,21 @@ export type ExchangeForm = Record<"name" | "budget" | "currency", string> & {
   exchangeDate: string | null
 }
 
-/** Shop share text, pasted in the title or the link field, fills both. */
-export function splitSharedText({
-  title,
-  url,
-}: Pick<ItemForm, "title" | "url">): Pick<ItemForm, "title" | "url"> {
-  const text = url.trim() ? url : title
-  const shared = productLink(findLinks(text))
-  if (!shared) return { title, url }
-  return {
-    url: shared.url,
-    title:
-      url.trim() && title.trim()
-        ? title
-        : tidyLine(text.slice(0, shared.start) + text.slice(shared.end)) ||
-          titleOfLink(shared.url),
-  }
-}
+export const MONEY_FIELDS = { price: moneySchema, budget: budgetSchema }
+export type MoneyFieldName = keyof typeof MONEY_FIELDS
 
-function withPrice<Form extends { currency: string }, Output>(
-  field: keyof Form & string,
+function withMoney<Form extends { currency: string }, Output>(
+  field: keyof Form & MoneyFieldName,
   locale: string,
-  contract: z.ZodType<Output>,
-  tidy: (form: Form) => Partial<Form> = () => ({})
+  contract: z.ZodType<Output>
 ): z.ZodType<Output, Form> {
   return z.custom<Form>().transform((form, context) => {
-    const price = readPrice(form[field] as string, form.currency, locale)
+    const price = readPrice(
+      form[field] as string,
+      form.currency,
+      locale,
+      MONEY_FIELDS[field]
+    )
     const isRead = "amount" in price
     if (!isRead)
       context.addIssue({
@@ -58,7 +45,6 @@ function withPrice<Form extends { currency: string }, Output>(
       })
     const result = contract.safeParse({
       ...form,
-      ...tidy(form),
       ...(isRead && { [field]: price.amount, currency: price.currency }),
     })
     for (const { path, message } of result.error?.issues ?? [])
@@ -70,18 +56,13 @@ function withPrice<Form extends { currency: string }, Output>(
 export function itemFormSchema(
   locale: string
 ): z.ZodType<ItemFields, ItemForm> {
-  return withPrice<ItemForm, ItemFields>(
-    "price",
-    locale,
-    itemFieldsSchema,
-    splitSharedText
-  )
+  return withMoney<ItemForm, ItemFields>("price", locale, itemFieldsSchema)
 }
 
 export function exchangeFormSchema(
   locale: string
 ): z.ZodType<NewExchange, ExchangeForm> {
-  return withPrice<ExchangeForm, NewExchange>(
+  return withMoney<ExchangeForm, NewExchange>(
     "budget",
     locale,
     newExchangeSchema

@@ -1,9 +1,16 @@
-import { LIMITS } from "@wishlist/contract"
+import { LIMITS } from "@wishlist/contract/plain"
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import {
   launchImageLibraryAsync,
   type ImagePickerAsset,
 } from "expo-image-picker"
+
+export type PickedPhoto = {
+  /** A local address. */
+  uri: string
+  /** Gives the address of an upright, small copy. Rejects if the device cannot decode the file. */
+  shrink(): Promise<string>
+}
 
 async function shrink({
   uri,
@@ -19,32 +26,18 @@ async function shrink({
         : { height: LIMITS.imageSide }
     )
   }
-  // JPEG would lose transparency.
-  const format = /png|webp|gif/.test(mimeType ?? "")
-    ? SaveFormat.PNG
-    : SaveFormat.JPEG
+  // Anything but a camera's formats may be transparent, which JPEG would lose.
+  const format = /(jpe?g|hei[cf])$/i.test(mimeType || uri)
+    ? SaveFormat.JPEG
+    : SaveFormat.PNG
   return (
     await (await context.renderAsync()).saveAsync({ format, compress: 0.9 })
   ).uri
 }
 
-/**
- * Returns a local address, or null if the person cancels, and throws if the file
- * is no photo. The system's picker asks for the library itself, where it needs to.
- */
-export async function pickPhoto(): Promise<string | null> {
+/** Null if the person cancels. The system's picker asks for the library itself, where it needs to. */
+export async function pickPhoto(): Promise<PickedPhoto | null> {
   const asset = (await launchImageLibraryAsync({ mediaTypes: "images" }))
     .assets?.[0]
-  if (!asset) return null
-  try {
-    return await shrink(asset)
-  } catch (error) {
-    // Most browsers cannot read HEIC, and the server can.
-    if (/hei[cf]/.test(asset.mimeType ?? "")) return asset.uri
-    throw error
-  }
-}
-
-export async function readPhoto(uri: string): Promise<ArrayBuffer> {
-  return (await fetch(uri)).arrayBuffer()
+  return asset ? { uri: asset.uri, shrink: () => shrink(asset) } : null
 }

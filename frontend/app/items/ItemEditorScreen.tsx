@@ -4,14 +4,14 @@ import { useController } from "react-hook-form"
 import { Chip } from "@/components/Chip"
 import { Choices } from "@/components/Choices"
 import { Form } from "@/components/Form"
-import { MoneyField } from "@/components/MoneyField"
 import { StackScreen } from "@/components/StackScreen"
 import { TextField } from "@/components/TextField"
 import { Wrap } from "@/components/Wrap"
 import { PRIORITIES } from "@/constants/labels"
 import { useItemEditor } from "@/hooks/useItemEditor"
 import { useExit } from "@/hooks/useLeaveGuard"
-import { splitSharedText } from "@/utils/formSchemas"
+import { PasteWishes } from "../paste/PasteWishes"
+import { LinkField, PriceField, TitleField } from "../paste/WishFields"
 import type { ScreenFor } from "../routes"
 import { PhotoField } from "./PhotoField"
 import { Stepper } from "./Stepper"
@@ -29,14 +29,20 @@ export function ItemEditorScreen({
     reserve,
     onSaved: () => exit(navigation.goBack),
   })
-  const { control, getValues, setValue } = editor.form
+  const { control } = editor.form
+  const [lines, setLines] = useState<string | null>(null)
   const quantity = useController({ control, name: "quantity" }).field
   const priority = useController({ control, name: "priority" }).field
 
-  function fillFromPaste(): void {
-    const { title, url } = splitSharedText(getValues())
-    setValue("title", title, { shouldDirty: true })
-    setValue("url", url, { shouldDirty: true })
+  if (lines !== null) {
+    return (
+      <PasteWishes
+        listId={listId}
+        isSuggestion={isSuggestion}
+        text={lines}
+        onOneWish={() => setLines(null)}
+      />
+    )
   }
 
   return (
@@ -49,13 +55,15 @@ export function ItemEditorScreen({
         isLeaving={isLeaving}
         hasOtherChanges={photo.isChanged}
       >
-        <TextField
+        <TitleField
           autoFocus={!item}
           editor={editor}
-          name="title"
-          label="Title"
-          hint="A title is enough. You can also paste a shop’s link."
-          onPasted={fillFromPaste}
+          hint={
+            item
+              ? undefined
+              : "A title is enough. You can also paste a shop’s link, or a whole list."
+          }
+          onManyWishes={item ? undefined : setLines}
         />
         {isSuggestion && !item && (
           <Wrap>
@@ -67,16 +75,8 @@ export function ItemEditorScreen({
             />
           </Wrap>
         )}
-        <TextField
-          editor={editor}
-          name="url"
-          label="Link"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onPasted={fillFromPaste}
-        />
-        <MoneyField editor={editor} name="price" label="Price" />
+        <LinkField editor={editor} />
+        <PriceField editor={editor} />
         <Stepper
           label="Quantity"
           max={LIMITS.quantity}

@@ -3,7 +3,7 @@ import { Button } from "@/components/Button"
 import { Field } from "@/components/Field"
 import { Photo } from "@/components/Photo"
 import { Wrap } from "@/components/Wrap"
-import type { PhotoChoice } from "@/hooks/useItemEditor"
+import type { PhotoChoice } from "@/hooks/usePhotoChoice"
 
 type PhotoFieldProps = { photo: PhotoChoice }
 
@@ -18,9 +18,10 @@ export function PhotoField({ photo }: PhotoFieldProps): ReactElement {
           label={photo.uri ? "Replace" : "Add a photo"}
           look="tonal"
           icon="image-plus"
+          isBusy={photo.isPreparing}
           onPress={photo.pick}
         />
-        {!!photo.uri && (
+        {!!photo.uri && !photo.isPreparing && (
           <Button
             label="Remove"
             fullLabel="Remove the photo"

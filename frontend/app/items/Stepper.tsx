@@ -34,6 +34,7 @@ export function Stepper({
           icon="minus"
           label="Fewer"
           color="accent"
+          isRepeatable
           isDisabled={value <= 1}
           onPress={() => onChange(value - 1)}
         />
@@ -44,6 +45,7 @@ export function Stepper({
           icon="plus"
           label="More"
           color="accent"
+          isRepeatable
           isDisabled={value >= max}
           onPress={() => onChange(value + 1)}
         />
