@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native"
-import type { CSSProperties, ReactElement } from "react"
+import { useDeferredValue, type CSSProperties, type ReactElement } from "react"
 import type { Stacking } from "./stacking"
 import { stackingRouter } from "./stackingRouter"
 
@@ -14,9 +14,11 @@ const COVERED: CSSProperties = { ...SHOWN, visibility: "hidden" }
 /** Hides a covered screen or tab but keeps it laid out, or a long list would lose its place. */
 function Layer({ children }: { children: ReactElement }): ReactElement {
   const isOnTop = useIsFocused()
+  // A link opens a list over its tab, which can wait until the list is painted.
+  const isDrawn = useDeferredValue(true, isOnTop)
   return (
     <div inert={!isOnTop} style={isOnTop ? SHOWN : COVERED}>
-      {children}
+      {isDrawn && children}
     </div>
   )
 }
