@@ -18,7 +18,7 @@ export function ExchangeInvitesScreen({
       fetchedAt={query.dataUpdatedAt}
     >
       <Loaded query={query}>
-        {({ id, name, state }) => (
+        {({ id, name, state, exchangeDate }) => (
           <Scroll>
             {state !== "open" && (
               <Notice
@@ -31,6 +31,7 @@ export function ExchangeInvitesScreen({
               targetType="exchange"
               targetId={id}
               title={name}
+              eventDate={exchangeDate}
               isClosed={state !== "open"}
             />
           </Scroll>
