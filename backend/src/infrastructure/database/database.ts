@@ -5,7 +5,7 @@ import type { Database } from "../../application/ports"
 import type { DB } from "../../application/tables"
 import { Refusal } from "../../domain/refusal"
 import { hashSecret } from "../../domain/secrets"
-import { withClient } from "./engine"
+import { statementSender } from "./statements"
 
 const REFUSED = "WL000"
 const DEADLOCK = "40P01"
@@ -42,6 +42,7 @@ export function createDatabase(pool: pg.Pool): Database {
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   })
+  const send = statementSender(pool)
 
   // FROM runs before the select list, so act_as() names the caller in the same round trip.
   function call<T>(
@@ -58,9 +59,7 @@ export function createDatabase(pool: pg.Pool): Database {
       rowMode: "array",
     }
     return attempt(async () => {
-      const { rows } = await withClient(pool, (client) =>
-        client.query<[T]>(query)
-      )
+      const { rows } = await send<[T]>(query)
       return rows[0]![0]
     })
   }
