@@ -81,9 +81,24 @@ module.exports = defineConfig([
     rules: { "no-restricted-properties": ["error", ...NOT_IN_HERMES] },
   },
   forbidImports(
-    ["frontend/{app,components}/**"],
+    ["frontend/app/**"],
     ["axios", "@/api/rest/client"],
     "Screens use hooks."
+  ),
+  forbidImports(
+    ["frontend/components/**"],
+    [
+      "axios",
+      "@/app/**",
+      ...["auth", "cache", "push", "socket"].map((name) => `@/api/${name}/**`),
+      "@/api/rest/client",
+    ],
+    "A shared component shows what it is given."
+  ),
+  forbidImports(
+    ["frontend/{api,constants,utils}/**"],
+    ["@/app/**", "@/components/**", "@/hooks/**"],
+    "Imports point inward."
   ),
   forbidImports(
     ["backend/src/domain/**"],

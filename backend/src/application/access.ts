@@ -47,7 +47,3 @@ export function requireFounder(tables: Tables, id: string): Promise<void> {
 export function requireOrganizer(tables: Tables, id: string): Promise<void> {
   return invoke(tables, "require_exchange", id, true)
 }
-
-export function requireAuthor(tables: Tables, id: string): Promise<string> {
-  return holdItem(tables, id, "edit")
-}
