@@ -4,6 +4,7 @@ import type { Logger } from "pino"
 import type { Announcement } from "./application/live"
 import { mailUnreadNotices } from "./application/notice-mail"
 import type { IdentityProvider, SendMail, Services } from "./application/ports"
+import { Refusal } from "./domain/refusal"
 import { SetupError } from "./domain/setup-error"
 import { createDatabase } from "./infrastructure/database/database"
 import type { Engine } from "./infrastructure/database/engine"
@@ -70,9 +71,11 @@ async function serve(
   const services: Services = {
     database,
     sendMail: overrides.sendMail ?? mailer.send,
-    // Loaded with the first upload, to keep its libraries out of an idle server's memory.
-    prepareImage: async (upload) =>
-      (await import("./infrastructure/images")).prepareImage(upload),
+    async prepareImage(upload) {
+      if (!engine.hasRoom()) throw new Refusal("storage_low")
+      // Loaded with the first upload, to keep its libraries out of an idle server's memory.
+      return (await import("./infrastructure/images")).prepareImage(upload)
+    },
     providers: await identityProviders(
       settings,
       () => services.publicUrl + SOCIAL_CALLBACK_PATH,

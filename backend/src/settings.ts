@@ -111,7 +111,7 @@ const environmentSchema = z.object({
     )
     .optional()
     .describe(
-      'your reverse proxy\'s addresses or ranges, comma-separated, or "loopback"'
+      'your reverse proxy\'s addresses or ranges, comma-separated (default "loopback" with PUBLIC_URL)'
     ),
   RATE_LIMIT_SCALE: z.coerce
     .number()
@@ -172,7 +172,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       : undefined,
     signUp: env.SIGN_UP,
     providers: env.OIDC_PROVIDERS,
-    trustProxy: env.TRUST_PROXY ?? false,
+    // A public address means a proxy, usually on this machine. Untrusted, it would make all visitors one client.
+    trustProxy: env.TRUST_PROXY ?? (env.PUBLIC_URL ? "loopback" : false),
     rateLimitScale: env.RATE_LIMIT_SCALE,
     metricsToken: env.METRICS_TOKEN,
     logLevel: env.LOG_LEVEL,
