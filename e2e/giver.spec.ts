@@ -42,7 +42,7 @@ test("several of one thing are shared out, and too many are flagged", async ({
   await expect(row(page, "Glasses")).toContainText("Too many reserved: 5 of 2")
 })
 
-test("a slip stays in place under Free only, a double tap does not undo it, and Release frees it", async ({
+test("a slip stays in place under Still available, a double tap does not undo it, and Release frees it", async ({
   server,
   visit,
 }) => {
@@ -51,7 +51,7 @@ test("a slip stays in place under Free only, a double tap does not undo it, and 
     { title: "Lamp" },
   ])
   await clara.post(`/items/${items[0].id}/claims`)
-  await page.getByRole("checkbox", { name: "Free only" }).click()
+  await page.getByRole("checkbox", { name: "Still available" }).click()
   await expect(rows(page)).toHaveText([/Book/, /Lamp/])
 
   const { x, y } = await button(page, "Reserve Book").boundingBox()

@@ -8,6 +8,7 @@ import {
   openRow,
   row,
   shareList,
+  stored,
   test,
   text,
   toast,
@@ -32,8 +33,6 @@ async function switchableLine(server) {
     },
   }
 }
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage))
 
 test("after a restart with the server unreachable, cached lists open, and then catch up", async ({
   server,

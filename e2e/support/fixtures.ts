@@ -92,6 +92,8 @@ export const toast = (page, words) =>
 export const rows = (page) => page.getByTestId("item").filter({ visible: true })
 export const row = (page, title) =>
   rows(page).filter({ has: page.getByText(title, { exact: true }) })
+export const stored = (page) =>
+  page.evaluate(() => JSON.stringify(localStorage))
 export const openRow = (page, title) =>
   row(page, title).getByRole("button").first().click()
 

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from "@tanstack/react-query"
 import type { ReactElement, ReactNode } from "react"
 import { hasCode, messageOf } from "@/api/rest/api-error"
 import { useIsOnline } from "@/hooks/useIsOnline"
@@ -6,8 +5,14 @@ import { Button } from "./Button"
 import { EmptyState } from "./EmptyState"
 import { Spinner } from "./Spinner"
 
+export type Loadable<T> = {
+  data: T | undefined
+  error: unknown
+  refetch(): unknown
+}
+
 type LoadedProps<T> = {
-  query: Pick<UseQueryResult<T>, "data" | "error"> & { refetch(): unknown }
+  query: Loadable<T>
   children(data: T): ReactNode
 }
 

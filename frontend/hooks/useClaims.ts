@@ -1,61 +1,68 @@
-import type { UseQueryResult } from "@tanstack/react-query"
 import type {
   Claim,
   ClaimChange,
   ClaimStatus,
   GiverItem,
-  OwnClaim,
 } from "@wishlist/contract"
+import { isWanted } from "@wishlist/contract/plain"
 import { keys } from "@/api/cache/keys"
-import { refresh } from "@/api/cache/query-client"
+import { refresh, reread } from "@/api/cache/query-client"
 import { storeMyClaim } from "@/api/cache/updates"
 import { askFirst, showMenu, type MenuAction } from "@/api/overlays"
 import { hasCode } from "@/api/rest/api-error"
-import { rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
+import { newKey } from "@/api/rest/idempotency"
+import { listQuery } from "@/api/rest/list-queries"
 import { myClaim, unitsLeft } from "@/utils/giftState"
-import { useOverview } from "./useOverview"
 import { useWrite } from "./useWrite"
 
 type ClaimWriter = {
   take(change: ClaimChange): void
   change(claim: Claim, change: ClaimChange): void
   release(claim: Claim): void
+  clear(claim: Claim): void
+  /** Answers a lapsed reservation with "I did not buy it". */
+  denyPurchase(): void
   isBusy: boolean
 }
 
-export function useClaimWriter(listId: string, itemId: string): ClaimWriter {
+export function useClaimWriter(item: GiverItem): ClaimWriter {
   const { write, isWriting } = useWrite()
+  const path = { id: item.id }
+  const rereadList = (): Promise<void> => reread(listQuery(item.listId))
 
   function run(request: () => Promise<Claim | null>): void {
     write(async () => {
       try {
-        storeMyClaim(listId, itemId, await request())
+        storeMyClaim(item, await request())
       } catch (error) {
-        // The loser of a race sees the winner, also when the socket is down.
-        if (
-          hasCode(
-            error,
-            "already_reserved",
-            "item_removed",
-            "not_found",
-            "undo_purchase_first"
-          )
-        ) {
-          for (const key of [keys.list(listId), keys.item(itemId), keys.claims])
-            void refresh(key, true)
+        // A refusal means that the item is not as shown, also when the socket is down.
+        if (!hasCode(error, "offline", "signed_out")) {
+          void rereadList()
+          void refresh(keys.claims)
         }
         throw error
       }
+      // Only the server knows whether someone else's doubt remains.
+      if (item.hasLapsed) await rereadList()
     })
   }
 
   return {
-    take: (change) =>
-      run(() => rest.post<Claim>(`/items/${itemId}/claims`, change)),
-    change: ({ id }, change) =>
-      run(() => rest.patch<Claim>(`/claims/${id}`, change)),
+    // A giver has one claim on an item, so no retry doubles it. A kept key would outlive a release.
+    take: (body) =>
+      run(() => api.post("/items/{id}/claims", { path, body, key: newKey() })),
+    change: ({ id }, body) =>
+      run(() => api.patch("/claims/{id}", { path: { id }, body })),
     release: ({ id }) =>
-      run(() => rest.delete(`/claims/${id}`).then(() => null)),
+      run(() => api.delete("/claims/{id}", { path: { id } }).then(() => null)),
+    clear: (claim) =>
+      run(async () => {
+        await api.post("/claims/{id}/clear", { path: { id: claim.id } })
+        return { ...claim, isCleared: true }
+      }),
+    denyPurchase: () =>
+      write(() => api.delete("/items/{id}/lapse", { path }).then(rereadList)),
     isBusy: isWriting,
   }
 }
@@ -81,22 +88,23 @@ export function useClaimActions(item: GiverItem): {
   actions: MenuAction[]
   isBusy: boolean
 } {
-  const { take, change, release, isBusy } = useClaimWriter(item.listId, item.id)
+  const { take, change, release, denyPurchase, isBusy } = useClaimWriter(item)
   const mine = myClaim(item)
-  const left = item.isRemoved ? 0 : Math.max(unitsLeft(item), 0)
+  const left = isWanted(item) ? Math.max(unitsLeft(item), 0) : 0
 
   function claim(status: ClaimStatus, confirmLabel: string): void {
     const proceed = (): void =>
       left > 1
         ? askHowMany(left, undefined, (qty) => take({ qty, status }))
         : take({ status })
-    if (!item.mayBeBought) return proceed()
+    if (!item.mayBeBought || item.hasLapsed) return proceed()
     const message =
-      "Someone marked this as purchased and then left the list. They may still give it."
+      "Someone had reserved or bought this before, and has not said that they will not give it. The history has more."
     askFirst({ title: "May already be bought", message, confirmLabel }, proceed)
   }
 
   function available(): MenuAction[] {
+    if (item.isReceived) return []
     if (!mine) {
       if (left === 0) return []
       return [
@@ -140,13 +148,12 @@ export function useClaimActions(item: GiverItem): {
       : steps
   }
 
-  return { actions: available(), isBusy }
-}
-
-export function useOwnClaims(): UseQueryResult<OwnClaim[]> {
-  return useOverview(
-    keys.claims,
-    () => rest.get<OwnClaim[]>("/claims"),
-    ({ list }) => `list:${list.id}`
-  )
+  const actions = available()
+  if (item.hasLapsed && isWanted(item))
+    actions.push({
+      label: "I did not buy it",
+      icon: "cancel",
+      onPress: denyPurchase,
+    })
+  return { actions, isBusy }
 }

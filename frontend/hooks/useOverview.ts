@@ -5,9 +5,9 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import type { Topic } from "@wishlist/contract"
-import { use, useCallback } from "react"
+import { useCallback } from "react"
 import { refresh } from "@/api/cache/query-client"
-import { LiveContext } from "./useLive"
+import { live } from "@/api/socket/live-connection"
 
 const WATCHED_ROWS = 20
 const GATHER_MS = 1000
@@ -21,7 +21,6 @@ export function useOverview<Row>(
   queryFn: () => Promise<Row[]>,
   topicOf: (row: Row) => Topic
 ): UseQueryResult<Row[]> {
-  const connection = use(LiveContext)
   const query = useQuery({ queryKey, queryFn })
   const { refetch } = query
   useFocusEffect(
@@ -33,7 +32,7 @@ export function useOverview<Row>(
     .join()
   useFocusEffect(
     useCallback(() => {
-      if (!connection || !topics) return
+      if (!topics) return
       let timer: ReturnType<typeof setTimeout> | undefined
       function refreshSoon(): void {
         timer ??= setTimeout(() => {
@@ -43,12 +42,12 @@ export function useOverview<Row>(
       }
       const exits = topics
         .split(",")
-        .map((topic) => connection.subscribe(topic as Topic, refreshSoon))
+        .map((topic) => live.subscribe(topic as Topic, refreshSoon))
       return () => {
         clearTimeout(timer)
         for (const exit of exits) exit()
       }
-    }, [connection, topics, queryKey])
+    }, [topics, queryKey])
   )
 
   return query

@@ -4,15 +4,12 @@ import type {
   GiverList,
   HistoryEntry,
 } from "@wishlist/contract"
+import { isWanted, unitsClaimed } from "@wishlist/contract/plain"
 import type { Tone } from "@/constants/colors"
 import type { IconName } from "@/constants/icons"
 import { nameOf } from "./words"
 
 export type Badge = { label: string; tone: Tone; icon?: IconName }
-
-function unitsClaimed(claims: Claim[]): number {
-  return claims.reduce((sum, claim) => sum + claim.qty, 0)
-}
 
 /** Below zero when the owner lowered the quantity under what is claimed. */
 export function unitsLeft(item: GiverItem): number {
@@ -20,59 +17,74 @@ export function unitsLeft(item: GiverItem): number {
 }
 
 export function isFree(item: GiverItem): boolean {
-  return !item.isRemoved && unitsLeft(item) > 0
+  return isWanted(item) && unitsLeft(item) > 0
 }
 
 export function myClaim(item: GiverItem): Claim | undefined {
   return item.claims.find((claim) => claim.isMine)
 }
 
-function claimsBadge(claims: Claim[], left: number): Badge {
-  const reserved = claims.filter((claim) => claim.status === "reserved")
-  if (reserved.length === 0)
-    return {
-      label: left > 0 ? `${unitsClaimed(claims)} purchased` : "Purchased",
-      tone: "accent",
-      icon: "check",
-    }
-  const names = reserved.map((claim) => nameOf(claim.giver, claim.isMine))
+function reservedBadges(claims: Claim[]): Badge[] {
+  const names = claims
+    .filter((claim) => claim.status === "reserved")
+    .map((claim) => nameOf(claim.giver, claim.isMine))
+  if (names.length === 0) return []
   const who = names.length > 2 ? `${names.length} people` : names.join(" and ")
-  return { label: `Reserved by ${who}`, tone: "amber", icon: "clock-outline" }
+  return [{ label: `Reserved by ${who}`, tone: "amber", icon: "clock-outline" }]
+}
+
+function purchasedBadges({ claims, quantity }: GiverItem): Badge[] {
+  const purchases = claims.filter((claim) => claim.status === "purchased")
+  if (purchases.length === 0) return []
+  const units = unitsClaimed(purchases)
+  const isWhole = purchases.length === claims.length && units >= quantity
+  const what = isWhole ? "Purchased" : `${units} purchased`
+  const label = purchases.every(({ isPast }) => isPast)
+    ? `${what} earlier`
+    : what
+  return [{ label, tone: "accent", icon: "check" }]
 }
 
 function warning(label: string): Badge {
   return { label, tone: "danger", icon: "alert-outline" }
 }
 
-export function removalBadge({
-  isSuggestion,
-}: {
-  isSuggestion: boolean
-}): Badge {
-  return warning(isSuggestion ? "Suggestion withdrawn" : "Removed by owner")
+export const RECEIVED: Badge = {
+  label: "Received",
+  tone: "neutral",
+  icon: "package-variant-closed-check",
+}
+
+/** What should stop a giver from buying. */
+export function warningsOf(item: GiverItem): Badge[] {
+  const left = unitsLeft(item)
+  if (item.isRemoved)
+    return [
+      warning(item.isSuggestion ? "Suggestion withdrawn" : "Removed by owner"),
+    ]
+  if (left < 0)
+    return [
+      warning(`Too many reserved: ${item.quantity - left} of ${item.quantity}`),
+    ]
+  return item.mayBeBought && left > 0 ? [warning("May already be bought")] : []
 }
 
 /** What a giver needs to know about an item at a glance. */
 export function badgesOf(item: GiverItem): Badge[] {
   const { claims, quantity } = item
   const left = unitsLeft(item)
-  const taken = claims.length > 0 ? [claimsBadge(claims, left)] : []
-  if (item.isRemoved) return [removalBadge(item), ...taken]
-  if (left < 0)
-    return [
-      ...taken,
-      warning(`Too many reserved: ${quantity - left} of ${quantity}`),
-    ]
-  if (left === 0) return taken
+  const taken = [...reservedBadges(claims), ...purchasedBadges(item)]
+  if (item.isRemoved) return [...warningsOf(item), ...taken]
+  if (item.isReceived) return [RECEIVED]
   return [
     ...(claims.length === 0
       ? [{ label: "Free", tone: "neutral" } as const]
       : []),
-    ...(quantity > 1
+    ...(quantity > 1 && left > 0
       ? [{ label: `${left} of ${quantity} left`, tone: "neutral" } as const]
       : []),
     ...taken,
-    ...(item.mayBeBought ? [warning("May already be bought")] : []),
+    ...warningsOf(item),
   ]
 }
 
@@ -92,24 +104,6 @@ export function isOverBudget(
   )
 }
 
-export type Progress = {
-  itemCount: number
-  takenCount: number
-  purchasedCount: number
-}
-
-export function progressOf(items: GiverItem[]): Progress {
-  const wanted = items.filter((item) => !item.isRemoved)
-  const isPurchased = (item: GiverItem): boolean =>
-    unitsClaimed(item.claims.filter((claim) => claim.status === "purchased")) >=
-    item.quantity
-  return {
-    itemCount: wanted.length,
-    takenCount: wanted.filter((item) => unitsLeft(item) <= 0).length,
-    purchasedCount: wanted.filter(isPurchased).length,
-  }
-}
-
 export function describeHistory({
   action,
   qty,
@@ -124,6 +118,7 @@ export function describeHistory({
     purchase_undone: "undid the purchase",
     released: `released ${units}`,
     reservation_lost: "left, which ended their reservation",
+    reservation_lapsed: "had reserved it for an earlier occasion",
     purchase_lost: `left after buying ${units}`,
   }
   return `${nameOf(giver, isMine)} ${deeds[action]}`

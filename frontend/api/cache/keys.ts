@@ -8,6 +8,7 @@ export const keys = {
   inbox: ["inbox"],
   exchanges: ["exchanges"],
   groups: ["groups"],
+  access: ["access"],
   currency: ["currency"],
   list: (id: string): QueryKey => ["list", id],
   members: (id: string): QueryKey => ["list", id, "members"],

@@ -3,24 +3,62 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  removeOldestQuery,
+  type PersistedClient,
   type PersistedQueryClientSaveOptions,
 } from "@tanstack/react-query-persist-client"
 import { AppState } from "react-native"
 import { queryClient } from "./query-client"
 
-/** Raise it when a cached reply changes shape. The old cache is then dropped. */
-const CACHE_VERSION = "1"
+/** Raise it when a cached reply changes shape. The old replies are then dropped. */
+const CACHE_VERSION = "2"
 // Android cannot read back a value of over 2 MB.
 const MAX_CHARACTERS = 1_500_000
 const SAVE_DELAY_MS = 500
+
+type Stored = PersistedClient["clientState"]["queries"][number]
+
+/** What the server cannot send again, and the profile, without which nothing opens offline. */
+function isLasting({ queryKey: [subject, , part] }: Stored): boolean {
+  return (
+    subject === "me" ||
+    subject === "currency" ||
+    part === "draft" ||
+    part === "code"
+  )
+}
+
+function keeping(
+  stored: PersistedClient,
+  isKept: (query: Stored) => boolean
+): PersistedClient {
+  const queries = stored.clientState.queries.filter(
+    (query) => isLasting(query) || isKept(query)
+  )
+  return {
+    ...stored,
+    buster: CACHE_VERSION,
+    clientState: { mutations: [], queries },
+  }
+}
+
+/** Undefined when nothing is left that could make room. */
+function withoutOldest(stored: PersistedClient): PersistedClient | undefined {
+  const [oldest] = stored.clientState.queries
+    .filter((query) => !isLasting(query))
+    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)
+  return oldest && keeping(stored, (query) => query !== oldest)
+}
 
 /** Restores one account's cache and keeps it stored. Returns a function that stops that. */
 export async function persistCache(profileId: string): Promise<() => void> {
   let isStopped = false
   const persister = createAsyncStoragePersister({
     key: `cache.${profileId}`,
-    retry: removeOldestQuery,
+    retry: ({ persistedClient }) => withoutOldest(persistedClient),
+    deserialize(text) {
+      const stored = JSON.parse(text) as PersistedClient
+      return keeping(stored, () => stored.buster === CACHE_VERSION)
+    },
     throttleTime: 0,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),

@@ -1,30 +1,100 @@
-import { type UseQueryOptions } from "@tanstack/react-query"
-import type { ListDetail, ListSummary } from "@wishlist/contract"
+import { replaceEqualDeep } from "@tanstack/react-query"
+import type {
+  ItemDetail,
+  ListDetail,
+  OwnClaim,
+  OwnerItem,
+} from "@wishlist/contract"
 import { keys } from "@/api/cache/keys"
-import { queryClient } from "@/api/cache/query-client"
+import {
+  cached,
+  forgetTraces,
+  queryClient,
+  refresh,
+  reread,
+  type Read,
+} from "@/api/cache/query-client"
+import { rowOf, withLaterChanges } from "@/api/cache/updates"
+import { live } from "@/api/socket/live-connection"
+import { giftsOn, type Gift } from "@/utils/toBuy"
 import { api } from "./client"
 
-export function fetchList(id: string): Promise<ListDetail> {
-  return api.get("/lists/{id}", { path: { id } })
+// Only a list's own reply says what its items are. Another reply that differs has the list read again.
+
+function isSame(a: unknown, b: unknown): boolean {
+  return replaceEqualDeep(a, b) === a
 }
 
-export function listQuery(id: string): UseQueryOptions<ListDetail> {
-  return { queryKey: keys.list(id), queryFn: () => fetchList(id) }
+function cachedList(id: string): ListDetail | undefined {
+  return queryClient.getQueryData(keys.list(id))
 }
 
-/** A cached list that is not among these is asked for again, and a 404 takes it out of the cache. */
-export async function fetchLists(): Promise<ListSummary[]> {
-  const lists = await api.get("/lists")
-  const listed = new Set(lists.map(({ id }) => id))
-  for (const { queryKey, state } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ["list"] })) {
-    const id = queryKey[1] as string
-    if (queryKey.length > 2 || !state.data || listed.has(id)) continue
-    void queryClient.prefetchQuery({
-      queryKey: keys.list(id),
-      queryFn: () => fetchList(id),
-    })
+export function listQuery(id: string): Read<ListDetail> {
+  return {
+    queryKey: keys.list(id),
+    async queryFn() {
+      await live.subscribed(`list:${id}`)
+      const list = await withLaterChanges(id, () =>
+        api.get("/lists/{id}", { path: { id } })
+      )
+      if (list.role === "owner" && cachedList(id)?.role === "participant") {
+        forgetTraces(id)
+        for (const key of [["item"], keys.lists, keys.inbox]) void refresh(key)
+      }
+      return list
+    },
   }
-  return lists
+}
+
+/** False when the item's row in the cached list says something else. */
+export function isCurrent(item: ItemDetail): boolean {
+  const rows: OwnerItem[] | undefined = cachedList(item.listId)?.items
+  return (
+    !rows ||
+    isSame(
+      rows.find(({ id }) => id === item.id),
+      rowOf(item)
+    )
+  )
+}
+
+/** Read for the item's history, and to learn which list it is on. */
+export function itemQuery(id: string): Read<ItemDetail> {
+  return {
+    queryKey: keys.item(id),
+    async queryFn() {
+      await live.subscribed(`item:${id}`)
+      const item = await api.get("/items/{id}", { path: { id } })
+      if (!isCurrent(item)) void reread(listQuery(item.listId))
+      return item
+    },
+  }
+}
+
+function essenceOf(gifts: Gift[]): object {
+  return Object.fromEntries(
+    gifts.map(({ item, list }) => [
+      item.id,
+      [item, list.title, list.eventDate, list.holders, list.canOpen],
+    ])
+  )
+}
+
+/** Also fetches each list that holds a claim, so that its details open in a shop with no signal. */
+export const claimsQuery: Read<OwnClaim[]> = {
+  queryKey: keys.claims,
+  async queryFn() {
+    const claims = await api.get("/claims")
+    const ids = new Set([
+      ...claims.filter(({ list }) => list.canOpen).map(({ list }) => list.id),
+      ...cached<ListDetail>("list").map(({ id }) => id),
+    ])
+    for (const id of ids) {
+      const list = cachedList(id)
+      const told = claims.filter((claim) => claim.list.id === id)
+      if (!list || !isSame(essenceOf(giftsOn(list)), essenceOf(told)))
+        void reread(listQuery(id))
+    }
+    return claims
+  },
 }

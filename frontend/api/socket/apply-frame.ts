@@ -1,19 +1,32 @@
 import type { ServerFrame } from "@wishlist/contract"
 import { keys, OVERVIEWS } from "@/api/cache/keys"
-import { refresh } from "@/api/cache/query-client"
+import { refresh, refreshWhere } from "@/api/cache/query-client"
 import { dropItem, storeItem, storeMessage } from "@/api/cache/updates"
 import { pushService } from "@/api/push/push-service"
+import { checkAccess } from "@/api/rest/access"
+import { live } from "./live-connection"
 
-export function applyFrame(frame: ServerFrame): void {
+function catchUp(): void {
+  void checkAccess()
+  for (const key of [keys.inbox, ...OVERVIEWS]) void refresh(key)
+}
+
+export function applyFrame(frame: ServerFrame, wasAwaited: boolean): void {
   switch (frame.type) {
     // A new subscription refetches what it may have missed, and a denied one learns why.
     case "subscribed":
     case "denied": {
       const [kind, id] = frame.topic.split(":")
-      const missed =
-        kind === "inbox" ? [keys.inbox, ...OVERVIEWS] : [[kind, id]]
-      return missed.forEach((key) => void refresh(key))
+      if (kind === "inbox") return catchUp()
+      return void refreshWhere({
+        queryKey: [kind, id],
+        predicate: ({ queryKey }) => !wasAwaited || queryKey.length > 2,
+      })
     }
+    case "access.changed":
+      live.retryDenied()
+      void refresh(["group"])
+      return catchUp()
     case "claim.changed":
     case "item.changed":
       return frame.item
@@ -28,6 +41,8 @@ export function applyFrame(frame: ServerFrame): void {
     case "list.changed":
       void refresh(["item"])
       return void refresh(keys.list(frame.listId))
+    case "group.changed":
+      return void refresh(keys.group(frame.groupId))
     case "exchange.changed":
       return void refresh(keys.exchange(frame.exchangeId))
     case "notification.added":

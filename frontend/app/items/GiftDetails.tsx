@@ -1,5 +1,6 @@
-import type { GiverItemDetail, GiverList } from "@wishlist/contract"
-import { useState, type ReactElement } from "react"
+import type { GiverItem, GiverList, HistoryEntry } from "@wishlist/contract"
+import { isWanted } from "@wishlist/contract/plain"
+import { useState, type ReactElement, type ReactNode } from "react"
 import { LOCALE } from "@/api/device/locale"
 import { Badges } from "@/components/Badges"
 import { Block } from "@/components/Block"
@@ -23,21 +24,26 @@ import { ItemSummary } from "./ItemSummary"
 const RECENT_HISTORY = 4
 
 type GiftDetailsProps = {
-  item: GiverItemDetail
+  item: GiverItem
+  history: HistoryEntry[]
   exchange: GiverList["exchange"]
+  /** What a keeper can do besides giving. */
+  children?: ReactNode
 }
 
 /** All that a giver sees of an item above its comments. */
 export function GiftDetails({
   item,
+  history,
   exchange,
+  children,
 }: GiftDetailsProps): ReactElement {
   const { actions, isBusy } = useClaimActions(item)
   const [isHistoryWhole, setIsHistoryWhole] = useState(false)
-  const history = isHistoryWhole
-    ? item.history
-    : item.history.slice(-RECENT_HISTORY)
-  const isShared = item.quantity > 1 || item.claims.length > 1
+  const shown = isHistoryWhole ? history : history.slice(-RECENT_HISTORY)
+  // Otherwise the badge names the one giver.
+  const listsClaims =
+    item.isReceived || item.quantity > 1 || item.claims.length > 1
 
   return (
     <>
@@ -51,12 +57,18 @@ export function GiftDetails({
           <Badges badges={badgesOf(item)} />
           {isOverBudget(item, exchange) && <Pill {...OVER_BUDGET} />}
         </Wrap>
-        {isShared &&
+        {listsClaims &&
           item.claims.map(({ id, giver, isMine, qty, status }) => (
             <Words
               key={id}
             >{`${nameOf(giver, isMine)}: ${qty} ${status}`}</Words>
           ))}
+        {item.hasLapsed && isWanted(item) && (
+          <Words>
+            Your earlier reservation has ended. Others read that this may
+            already be bought, until you reserve it again or say no.
+          </Words>
+        )}
         <Wrap>
           {actions.map(({ label, icon, onPress }, index) => (
             <Button
@@ -68,13 +80,14 @@ export function GiftDetails({
               onPress={onPress}
             />
           ))}
+          {children}
         </Wrap>
       </ItemSummary>
 
       {history.length > 0 && (
         <>
           <SectionTitle title="History" />
-          {history.length < item.history.length && (
+          {shown.length < history.length && (
             <Button
               label="Show earlier history"
               look="plain"
@@ -82,7 +95,7 @@ export function GiftDetails({
             />
           )}
           <Block>
-            {history.map((entry) => (
+            {shown.map((entry) => (
               <Words key={entry.id} kind="detail">
                 {dotted(
                   describeHistory(entry),

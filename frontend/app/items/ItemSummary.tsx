@@ -4,6 +4,7 @@ import { openShopLink } from "@/api/device/shop-links"
 import { Block } from "@/components/Block"
 import { Button } from "@/components/Button"
 import { ItemFacts } from "@/components/ItemFacts"
+import { LinkedWords } from "@/components/LinkedWords"
 import { Photo } from "@/components/Photo"
 import { Words } from "@/components/Words"
 import { Wrap } from "@/components/Wrap"
@@ -33,7 +34,7 @@ export function ItemSummary({
         <Wrap>
           <ItemFacts item={item} hasQuantity isLarge />
         </Wrap>
-        {!!item.note && <Words selectable>{item.note}</Words>}
+        {!!item.note && <LinkedWords selectable>{item.note}</LinkedWords>}
         {!!url && (
           <Button
             label={`Open ${hostOf(url)}`}

@@ -23,6 +23,15 @@ test.each([
     { claims: [claim("Ben"), claim("Clara")] },
     ["Reserved by Ben and Clara", "Too many reserved: 2 of 1"],
   ],
+  [
+    { quantity: 6, claims: [claim("Ben", 2), claim("Clara", 3, "purchased")] },
+    ["1 of 6 left", "Reserved by Ben", "3 purchased"],
+  ],
+  [
+    { claims: [{ ...claim("Ben", 1, "purchased"), isPast: true }] },
+    ["Purchased earlier"],
+  ],
+  [{ isReceived: true, mayBeBought: true, claims: [] }, ["Received"]],
   [{ mayBeBought: true }, ["Free", "May already be bought"]],
   [
     { isRemoved: true, claims: [claim("Ben")] },

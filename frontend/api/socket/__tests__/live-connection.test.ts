@@ -1,19 +1,20 @@
 import { FakeSocket } from "@/app/__tests__/support/fake-socket"
 import { LiveConnection } from "../live-connection"
 
-let connection, onDrop
+let connection, onDrop, onFrame
 
 beforeEach(() => {
   jest.useFakeTimers()
   FakeSocket.all = []
   onDrop = jest.fn()
-  connection = new LiveConnection({
+  onFrame = jest.fn()
+  connection = new LiveConnection()
+  connection.start({
     url: "ws://server/ws",
     token: "secret",
-    onFrame: jest.fn(),
+    onFrame,
     onDrop,
   })
-  connection.open()
 })
 afterEach(() => jest.useRealTimers())
 
@@ -73,4 +74,23 @@ test("once closed, it stays closed", () => {
   connection.close()
   jest.advanceTimersByTime(60_000)
   expect(FakeSocket.all).toHaveLength(1)
+})
+
+test.each([
+  ["its answer", 0, true],
+  ["a while, and is then told that it may have missed events", 1500, false],
+])("a read waits for %s", async (_name, delay, wasAwaited) => {
+  const frame = { type: "subscribed", topic: "list:1" }
+  const read = jest.fn()
+  connection.subscribe("list:1")
+  void connection.subscribed("list:1").then(read)
+  FakeSocket.latest.accept()
+  await jest.advanceTimersByTimeAsync(0)
+  expect(read).not.toHaveBeenCalled()
+
+  await jest.advanceTimersByTimeAsync(delay)
+  FakeSocket.latest.emit(frame)
+  await jest.advanceTimersByTimeAsync(0)
+  expect(read).toHaveBeenCalledTimes(1)
+  expect(onFrame.mock.lastCall).toEqual([frame, wasAwaited])
 })

@@ -3,6 +3,8 @@ export class FakeSocket {
   static all = []
   sent = []
   isClosed = false
+  /** Whether it grants every subscription by itself. */
+  isGranting = false
 
   static get latest() {
     return FakeSocket.all.at(-1)
@@ -14,7 +16,10 @@ export class FakeSocket {
   }
 
   send(text) {
-    this.sent.push(JSON.parse(text))
+    const frame = JSON.parse(text)
+    this.sent.push(frame)
+    if (this.isGranting && frame.type === "subscribe")
+      setTimeout(() => this.emit({ ...frame, type: "subscribed" }))
   }
 
   close() {

@@ -87,6 +87,7 @@ export async function launch(person, path = "") {
   render(<App />)
   if (!person) return
   await waitFor(() => expect(FakeSocket.latest).toBeDefined())
+  FakeSocket.latest.isGranting = true
   act(() => FakeSocket.latest.accept())
 }
 
