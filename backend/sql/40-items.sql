@@ -7,13 +7,15 @@ create view claimants as
   from claims c
   left join aliases a on c.is_secret and a.id = c.giver_id;
 
+-- Those who have cleared their claim are done with the item.
 create function claimants_of(item uuid) returns uuid[] stable
-return array(select profile_id from claimants where item_id = item);
+return array(select profile_id from claimants where item_id = item and not is_cleared);
 
-create function is_claimed_by_me(item uuid) returns boolean
+-- A removed item stays in sight for its claimants, unless the gift had arrived.
+create function shows_after_removal(item uuid) returns boolean
 language plpgsql stable security definer set search_path from current as $$
 begin
-  return me() = any (claimants_of(item));
+  return me() = any (claimants_of(item)) and not (select is_received from items where id = item);
 end $$;
 
 -- Readable by column, as lists are. No grant covers is_suggestion, list_id or
@@ -27,7 +29,7 @@ grant select (
   update (title, url, price, currency, quantity, priority, note, image_id, sort, is_received)
   on items to wishlist_caller;
 create policy viewers on items for select using (case
-  when list_id in (select my_lists('give')) then deleted_at is null or is_claimed_by_me(id)
+  when list_id in (select my_lists('give')) then deleted_at is null or shows_after_removal(id)
   else not is_suggestion and deleted_at is null and list_id in (select my_lists('edit'))
 end);
 create policy authors on items for insert with check (case
@@ -50,7 +52,7 @@ begin
   into it from items where id = item;
   access := my_access(it.list_id);
   if access.list_id is null or (access.is_blind and (it.is_suggestion or it.is_removed))
-    or (it.is_removed and not is_claimed_by_me(item))
+    or (it.is_removed and not shows_after_removal(item))
   then
     return 'not_found';
   elsif the_need <> 'edit' then
@@ -178,5 +180,5 @@ language sql security definer set search_path from current as $$
   delete from item_images where item_id = item;
 $$;
 
-grant execute on function is_claimed_by_me, item_refusal, require_item, hold_item to wishlist_caller;
+grant execute on function shows_after_removal, item_refusal, require_item, hold_item to wishlist_caller;
 grant execute on function remove_item to wishlist_session;

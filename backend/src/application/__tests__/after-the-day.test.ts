@@ -156,6 +156,24 @@ describe("the next occasion", () => {
   })
 })
 
+test("a removed wish leaves its claimant's list once it is cleared, or if it had arrived", async () => {
+  const { anna, ben, list, items } = await family(server, [
+    { title: "Mug" },
+    { title: "Hat" },
+  ])
+  const claim = await ben.post(`/items/${items[0].id}/claims`, {
+    status: "purchased",
+  })
+  await ben.post(`/items/${items[1].id}/claims`, { status: "purchased" })
+  await anna.patch(`/items/${items[1].id}`, { isReceived: true })
+  for (const { id } of items) await anna.delete(`/items/${id}`)
+  const shown = async () => (await ben.get(`/lists/${list.id}`)).items
+
+  expect(await shown()).toMatchObject([{ title: "Mug", isRemoved: true }])
+  await ben.post(`/claims/${claim.id}/clear`)
+  expect([await shown(), await ben.get("/claims")]).toEqual([[], []])
+})
+
 test("lists whose day has passed sort last", async () => {
   const { anna } = await family(server)
   for (const days of [-40, 30, -3, 0])
