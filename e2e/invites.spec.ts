@@ -118,8 +118,7 @@ test("an invite to a drawn exchange offers no Join, and can be revoked", async (
   await expect(button(doras, "Join")).toHaveCount(0)
 
   const page = await visit(olga, `/exchange/${id}`)
-  await button(page, "Exchange menu").click()
-  await choose(page, "Invites")
+  await text(page, /^Invites$/).click()
   await page.getByRole("button", { name: /^Revoke/ }).click()
   await expect(button(page, "Copy link")).toHaveCount(0)
   await choose(page, "Revoke")

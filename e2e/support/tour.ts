@@ -201,6 +201,14 @@ export async function tour(server, visit, options, look) {
   await at(owner, owner.getByTestId("drag-handle"), "reorder")
   await back(owner)
   await button(owner, "List menu").click()
+  await choose(owner, "Paste many wishes")
+  await field(owner, "Your list").fill(
+    "- Blue mug €12 https://shop.example/mug\n- Scarf\n- Tent €200000"
+  )
+  await at(owner, text(owner, "Not read in full"), "paste")
+  await back(owner)
+  await choose(owner, "Discard")
+  await button(owner, "List menu").click()
   await choose(owner, "Edit list")
   await at(owner, field(owner, "Title"), "list-editor")
 

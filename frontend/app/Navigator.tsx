@@ -28,6 +28,7 @@ const SCREENS = {
   Reorder: ReorderScreen,
   ListEditor: later("ListEditorScreen"),
   ListPeople: later("ListPeopleScreen"),
+  Paste: later("PasteScreen"),
   AddHolder: later("AddHolderScreen"),
   NextOccasion: later("NextOccasionScreen"),
   Group: later("GroupScreen"),
@@ -42,7 +43,7 @@ const SCREENS = {
   ExchangeInvites: later("ExchangeInvitesScreen"),
   Exclusions: later("ExclusionsScreen"),
   Rename: later("RenameScreen"),
-} satisfies { [Name in keyof StackRoutes]?: ComponentType<ScreenFor<Name>> }
+} satisfies { [Name in keyof StackRoutes]: ComponentType<ScreenFor<Name>> }
 
 /** A screen about another list, item or exchange is another screen. */
 function idOf({ params }: { params?: object }): string | undefined {

@@ -64,10 +64,10 @@ export const GiftRow = memo(function GiftRow({
       <Wrap>
         <ItemFacts item={item} />
         {isOverBudget && <Pill {...OVER_BUDGET} />}
+        <GiftMarks item={item} />
       </Wrap>
       <Wrap>
         <Badges badges={badgesOf(item)} />
-        <GiftMarks item={item} />
       </Wrap>
     </Row>
   )

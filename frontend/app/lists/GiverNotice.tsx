@@ -16,7 +16,7 @@ function aboutExchange(list: GiverList): string {
     return `You drew ${drawn}, with a budget of ${budget}. You reserve and suggest as “Secret giver”.`
   }
   return isSecretGiver
-    ? "Everyone in your gift exchange reserves and suggests here as “Secret giver”, so that the draw stays secret."
+    ? "Everyone in your gift exchange reserves and suggests here as “Secret giver”."
     : "This list is in a gift exchange, whose members reserve and suggest as “Secret giver”."
 }
 

@@ -9,6 +9,8 @@ import { useListExits } from "@/hooks/useLists"
 import { useMyId } from "@/hooks/useProfile"
 import { hasPassed } from "@/utils/dates"
 import { openWishes } from "@/utils/describeList"
+import { listAsText } from "@/utils/wishes/listAsText"
+import { copyText } from "../copyText"
 
 type ListActionsProps = { list: ListDetail }
 
@@ -22,6 +24,7 @@ export function ListActions({ list }: ListActionsProps): ReactElement {
   const openPeople = (): void => navigation.navigate("ListPeople", { id })
 
   function editing(): (MenuAction | false)[] {
+    const wishCount = openWishes(list).length
     return [
       {
         label: "Edit list",
@@ -29,7 +32,17 @@ export function ListActions({ list }: ListActionsProps): ReactElement {
         onPress: () =>
           navigation.navigate("ListEditor", { list: { ...list, items: [] } }),
       },
-      openWishes(list).length > 1 && {
+      {
+        label: "Paste many wishes",
+        icon: "content-paste",
+        onPress: () => navigation.navigate("Paste", { id }),
+      },
+      wishCount > 0 && {
+        label: "Copy as text",
+        icon: "content-copy",
+        onPress: () => void copyText(listAsText(list), "List"),
+      },
+      wishCount > 1 && {
         label: "Reorder wishes",
         icon: "sort",
         onPress: () => navigation.navigate("Reorder", { id }),
