@@ -87,7 +87,6 @@ export type Routines = {
     list: Maybe<string>,
     theNeed: Maybe<"see" | "give" | "edit" | "make">
   ): "owner" | "keeper" | "participant"
-  is_claimed_by_me(item: Maybe<string>): boolean
   is_mine(author: Maybe<string>, isSecret: Maybe<boolean>): boolean
   is_my_alias(author: Maybe<string>): boolean
   is_wanted(
@@ -196,6 +195,7 @@ export type Routines = {
   ): void
   share_list(list: Maybe<string>, theGroup: Maybe<string>): void
   shares_drawn_list(exchange: Maybe<string>): boolean
+  shows_after_removal(item: Maybe<string>): boolean
   stop_mail(token: Maybe<string>): boolean
   store_nonce(theHash: Maybe<string>): void
   store_sign_in_mail(
