@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { Group, GroupSummary } from "@wishlist/contract"
 import { useCallback } from "react"
 import { keys } from "@/api/cache/keys"
-import { forget, patch, refresh } from "@/api/cache/query-client"
+import { forget, keepRows, refresh } from "@/api/cache/query-client"
 import { askFirst, type Question } from "@/api/overlays"
 import { api } from "@/api/rest/client"
 import {
@@ -59,9 +59,7 @@ export function useGroupActions({ id, name }: GroupSummary): GroupActions {
     askFirst(question, () =>
       write(async () => {
         await request()
-        patch<GroupSummary[]>(keys.groups, (all) =>
-          all.filter((group) => group.id !== id)
-        )
+        keepRows<GroupSummary>(keys.groups, (group) => group.id !== id)
         navigation.navigate("Tabs", { screen: "Lists" }, { pop: true })
         forget(keys.group(id))
       })

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { LIMITS, type ListDetail, type Member } from "@wishlist/contract"
 import { useMemo } from "react"
 import { keys } from "@/api/cache/keys"
-import { patch, refresh } from "@/api/cache/query-client"
+import { keepRows, refresh } from "@/api/cache/query-client"
 import { LOCALE } from "@/api/device/locale"
 import { askFirst } from "@/api/overlays"
 import { api } from "@/api/rest/client"
@@ -63,9 +63,7 @@ export function useRoster(list: ListDetail): Roster {
           await api.delete("/lists/{id}/members/{profileId}", {
             path: { id, profileId: member.id },
           })
-          patch<Member[]>(keys.members(id), (all) =>
-            all.filter((other) => other.id !== member.id)
-          )
+          keepRows<Member>(keys.members(id), (other) => other.id !== member.id)
         }, `remove ${member.id}`)
       ),
   }

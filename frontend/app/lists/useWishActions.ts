@@ -3,7 +3,7 @@ import type { ListDetail, OwnerItem } from "@wishlist/contract"
 import { useCallback } from "react"
 import useLatestCallback from "use-latest-callback"
 import type { MenuAction } from "@/api/overlays"
-import { useDeleteItem } from "@/hooks/useItem"
+import { useDeleteItem, useReceivedAction } from "@/hooks/useItem"
 import { useReorder } from "@/hooks/useReorder"
 
 type WishActions = {
@@ -17,6 +17,7 @@ type WishActions = {
 export function useWishActions(list: ListDetail): WishActions {
   const navigation = useNavigation()
   const deleteItem = useDeleteItem()
+  const receivedAction = useReceivedAction()
   const { movesFor } = useReorder(list)
   const edit = (item?: OwnerItem): void =>
     navigation.navigate("ItemEditor", {
@@ -33,7 +34,8 @@ export function useWishActions(list: ListDetail): WishActions {
     add: () => edit(),
     editsOf: useLatestCallback((item): MenuAction[] => [
       { label: "Edit", icon: "pencil-outline", onPress: () => edit(item) },
-      ...(item.isReceived ? [] : movesFor(item)),
+      receivedAction(item),
+      ...movesFor(item),
       {
         label: "Delete",
         icon: "trash-can-outline",
