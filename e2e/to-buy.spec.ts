@@ -74,7 +74,7 @@ test("asking for more than is left says how many are, and the row shows purchase
   await button(page, "Reserve Glasses").click()
   await clara.post(`/items/${item.id}/claims`, { qty: 4, status: "purchased" })
   await choose(page, "3")
-  await expect(toast(page, /only 2 left/i)).toBeVisible()
+  await expect(toast(page, "Only 2 are left")).toBeVisible()
   await button(page, "Reserve Glasses").click()
   await choose(page, "2")
   await expect(row(page, "Glasses")).toContainText(

@@ -42,6 +42,13 @@ export type SaveTools<Form extends FieldValues, Output> = {
   ): Promise<T>
 }
 
+type Intention<Output> = {
+  key: string
+  tries: Output[]
+  /** What it made, once the server has said so. */
+  madeId?: string
+}
+
 function isSame(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b)
 }
@@ -65,10 +72,7 @@ function differing<Output>(
 export function useEditor<Form extends FieldValues, Output>(
   schema: z.ZodType<Output, Form>,
   initial: NoInfer<Form>,
-  save: (
-    output: Output,
-    tools: SaveTools<Form, Output> & UseFormReturn<Form, unknown, Output>
-  ) => Promise<unknown>
+  save: (output: Output, tools: SaveTools<Form, Output>) => Promise<unknown>
 ): Editor<Form, Output> {
   const form = useForm<Form, unknown, Output>({
     resolver: zodResolver(schema),
@@ -80,7 +84,7 @@ export function useEditor<Form extends FieldValues, Output>(
   const isSubmitting = useRef(false)
   const settled = useRef({ values: initial, at: 0 })
   // A try whose reply was lost may have been saved, so the next one has to overwrite it.
-  const intention = useRef<{ key: string; tries: Output[] }>(null)
+  const intention = useRef<Intention<Output>>(null)
 
   async function changesIn(output: Output): Promise<Partial<Output>> {
     const { values } = settled.current
@@ -105,15 +109,21 @@ export function useEditor<Form extends FieldValues, Output>(
   async function attempt(output: Output): Promise<void> {
     setIsSaving(true)
     setFailure(null)
-    const { key, tries } = (intention.current ??= { key: newKey(), tries: [] })
-    tries.push(output)
-    const difference = differing(output, tries)
+    const current = (intention.current ??= { key: newKey(), tries: [] })
+    current.tries.push(output)
+    const difference = differing(output, current.tries)
     await save(output, {
-      ...form,
       form,
       changed: { ...(await changesIn(output)), ...difference },
-      create: (post, edit) =>
-        createOnce(key, post, edit && ((id) => edit(id, difference))),
+      create(post, edit) {
+        if (!edit) return createOnce(current.key, post)
+        const correct = (id: string): ReturnType<typeof edit> =>
+          edit((current.madeId = id), difference)
+        // After a correction, a replay of the first try would not undo it.
+        return current.madeId
+          ? correct(current.madeId)
+          : createOnce(current.key, post, correct)
+      },
     })
     intention.current = null
     settled.current = { values: form.getValues(), at: Date.now() }

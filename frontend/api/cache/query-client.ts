@@ -1,5 +1,4 @@
 import {
-  MutationCache,
   QueryCache,
   QueryClient,
   replaceEqualDeep,
@@ -14,8 +13,7 @@ import type {
   OwnClaim,
 } from "@wishlist/contract"
 import { currentToken } from "@/api/auth/session-store"
-import { showToast } from "@/api/overlays"
-import { hasCode, logIfUnexpected, messageOf } from "@/api/rest/api-error"
+import { hasCode, logIfUnexpected } from "@/api/rest/api-error"
 import { keys } from "./keys"
 
 export const queryClient = new QueryClient({
@@ -27,18 +25,11 @@ export const queryClient = new QueryClient({
       refetchOnReconnect: "always",
       refetchOnWindowFocus: false,
     },
-    mutations: { gcTime: 0, networkMode: "always" },
   },
   queryCache: new QueryCache({
     onError(error, query) {
       logIfUnexpected(error)
       if (hasCode(error, "not_found")) forget(query.queryKey)
-    },
-  }),
-  // Mutations are forms, which show their other failures in place.
-  mutationCache: new MutationCache({
-    onError(error) {
-      if (hasCode(error, "offline")) showToast(messageOf(error))
     },
   }),
 })

@@ -39,6 +39,22 @@ test("an editor keeps its key until a save succeeds", async () => {
   expect([second === first, third === first]).toEqual([true, false])
 })
 
+test("going back to the first try's values undoes a correction whose reply was lost", async () => {
+  const lost = ApiError.of("unconfirmed")
+  const post = jest
+    .fn()
+    .mockRejectedValueOnce(lost)
+    .mockRejectedValueOnce(new ApiError("key_reused", "", {}, "1"))
+  const edit = jest.fn().mockRejectedValueOnce(lost)
+  const { submit, form } = editorOf((_, { create }) => create(post, edit))
+  for (const title of ["Mug", "Cup", "Mug"])
+    await tap(() => form.setValue("title", title), submit)
+  expect(edit.mock.calls).toEqual([
+    ["1", { title: "Cup" }],
+    ["1", { title: "Mug" }],
+  ])
+})
+
 test.each([
   [{ title: "Mug", note: "" }, { note: "Blue" }],
   [
