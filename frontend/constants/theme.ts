@@ -1,9 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from "react-native-paper"
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper"
 import { DARK, LIGHT, type Colors } from "./colors"
 import { REGULAR } from "./fonts"
 
@@ -11,14 +6,16 @@ export type AppTheme = MD3Theme & { tokens: Colors }
 
 const fonts = configureFonts({ config: { ...REGULAR, letterSpacing: 0 } })
 
-function themeFrom(stock: MD3Theme, tokens: Colors): AppTheme {
+// Paper's Babel plugin cannot import its dark theme without all of its components.
+function themeFrom(tokens: Colors, dark: boolean): AppTheme {
   const { surface } = tokens
   return {
-    ...stock,
+    ...DefaultTheme,
+    dark,
     fonts,
     tokens,
     colors: {
-      ...stock.colors,
+      ...DefaultTheme.colors,
       primary: tokens.accent,
       onPrimary: tokens.onAccent,
       primaryContainer: tokens.accentSoft,
@@ -48,5 +45,5 @@ function themeFrom(stock: MD3Theme, tokens: Colors): AppTheme {
   }
 }
 
-export const LIGHT_THEME = themeFrom(MD3LightTheme, LIGHT)
-export const DARK_THEME = themeFrom(MD3DarkTheme, DARK)
+export const LIGHT_THEME = themeFrom(LIGHT, false)
+export const DARK_THEME = themeFrom(DARK, true)

@@ -4,7 +4,6 @@ import {
   codeRequestSchema,
   type InvitePreview,
   type Provider,
-  type Session,
   type SignInLink,
 } from "@wishlist/contract"
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react"
@@ -24,7 +23,7 @@ import { keepAppShell } from "@/api/device/app-shell"
 import { clearAddress } from "@/api/device/traces"
 import { showToast } from "@/api/overlays"
 import { hasCode, logIfUnexpected, messageOf } from "@/api/rest/api-error"
-import { api, rest } from "@/api/rest/client"
+import { api } from "@/api/rest/client"
 import { useEditor, type Editor } from "./useEditor"
 import { useInvitePreview } from "./useJoin"
 import { useWrite } from "./useWrite"
@@ -117,9 +116,8 @@ export function useLinkStep(link: SignInLink): LinkStep {
   }
 
   async function signIn(): Promise<void> {
-    const session = await rest.post<Session>("/auth/email/link", {
-      ...link,
-      invite: pendingInvite(),
+    const session = await api.post("/auth/email/link", {
+      body: { ...link, invite: pendingInvite() },
     })
     await signOut()
     clearAddress()

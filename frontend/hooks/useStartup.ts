@@ -9,6 +9,7 @@ import { resumeSession } from "@/api/auth/session"
 import { currentToken } from "@/api/auth/session-store"
 import { finishSignOuts } from "@/api/auth/sign-out"
 import { watchConnectivity } from "@/api/rest/connectivity"
+import { keepLive } from "@/api/socket/keep-live"
 import { FONT_FILES } from "@/constants/fonts"
 
 void SplashScreen.preventAutoHideAsync()
@@ -30,7 +31,12 @@ export function useStartup(): boolean {
       "url",
       ({ url }) => currentToken() ?? arriveAt(url)
     )
-    const stops = [watchConnectivity(), watchOtherTabs(), finishSignOuts()]
+    const stops = [
+      watchConnectivity(),
+      watchOtherTabs(),
+      finishSignOuts(),
+      keepLive(),
+    ]
     return () => {
       links.remove()
       for (const stop of stops) stop()

@@ -108,7 +108,7 @@ async function serveInvites(
 export async function servePages(
   app: FastifyInstance,
   root: string,
-  services?: Services
+  services: Services
 ): Promise<void> {
   const scripts = await scriptPolicy(root)
   await app.register(async (pages) => {
@@ -117,6 +117,6 @@ export async function servePages(
       done()
     })
     await serveFiles(pages, root)
-    if (services) await serveInvites(pages, root, services)
+    await serveInvites(pages, root, services)
   })
 }
