@@ -1,5 +1,7 @@
+import { LIMITS } from "@wishlist/contract"
 import { found } from "../domain/refusal"
 import { holdItem } from "./access"
+import { invoke } from "./invoke"
 import { readItem, type ItemReply } from "./items"
 import type { Caller, StoredImage } from "./ports"
 
@@ -10,6 +12,7 @@ export function setImage(
   stored: StoredImage | null
 ): Promise<ItemReply> {
   return caller.transaction(async (tables) => {
+    await invoke(tables, "hold_account")
     await holdItem(tables, itemId, "edit")
     await tables.deleteFrom("itemImages").where("itemId", "=", itemId).execute()
     const image =
@@ -19,6 +22,12 @@ export function setImage(
         .values({ itemId, ...stored })
         .returning("id")
         .executeTakeFirstOrThrow())
+    if (image)
+      await invoke(
+        tables,
+        "refuse_past_photo_quota",
+        LIMITS.photoBytesPerAccount
+      )
     await tables
       .updateTable("items")
       .set({ imageId: image?.id ?? null })

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import compress, { type FastifyCompressOptions } from "@fastify/compress"
 import { LIMITS } from "@wishlist/contract"
 import fastify, {
   LogController,
@@ -17,6 +18,15 @@ import { registerRoute } from "./register-route"
 import { ROUTES } from "./routes"
 import { serveSocket } from "./socket/endpoint"
 import type { Hub } from "./socket/hub"
+
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ["gzip"],
+  zlibOptions: { level: 3 },
+  // Streamed, a reply has no Content-Length, which would vary with its random ids.
+  syncThreshold: 0,
+  // A packed body would be larger than the room that is reserved for it.
+  globalDecompression: false,
+}
 
 export type AppParts = {
   services: Services
@@ -59,6 +69,7 @@ export async function buildApp({
     await app.register(async (api) => {
       api.removeAllContentTypeParsers()
       await addReader(api)
+      await api.register(compress, COMPRESSION)
       api.addHook("onRequest", (request, reply, done) => {
         reply
           .header("cache-control", "no-store")

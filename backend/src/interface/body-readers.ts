@@ -1,6 +1,8 @@
 import formbody from "@fastify/formbody"
+import { LIMITS } from "@wishlist/contract"
 import type { FastifyInstance } from "fastify"
 import { Refusal } from "../domain/refusal"
+import { isOutOfBounds } from "../infrastructure/json-bounds"
 import type { Route } from "./route"
 
 // An unreadable body is passed on as its refusal, so that 401, 404 and 403 still come first.
@@ -11,27 +13,40 @@ function unreadable(): Refusal {
   )
 }
 
+function outOfBounds(): Refusal {
+  return new Refusal(
+    "invalid_input",
+    "That JSON has too many values, too deep a nesting or too long a text."
+  )
+}
+
 export const BODY_READERS: Record<
   NonNullable<Route["consumes"]> | "json",
   (app: FastifyInstance) => unknown
 > = {
   json(app) {
     const parseJson = app.getDefaultJsonParser("error", "error")
-    app.addContentTypeParser<string>(
+    app.addContentTypeParser<Buffer>(
       "application/json",
-      { parseAs: "string" },
-      (request, text, done) => {
+      { parseAs: "buffer" },
+      (request, bytes, done) => {
         // Many clients send a JSON content type with no body.
-        if (!text) return done(null)
-        void parseJson(request, text, (error, body) =>
+        if (bytes.length === 0) return done(null)
+        if (
+          bytes.length > LIMITS.bodyBytes &&
+          isOutOfBounds(bytes, request.routeOptions.bodyLimit)
+        )
+          return done(null, outOfBounds())
+        void parseJson(request, bytes.toString(), (error, body) =>
           done(null, error ? unreadable() : body)
         )
       }
     )
-    app.addContentTypeParser<string>(
+    app.addContentTypeParser<Buffer>(
       "*",
-      { parseAs: "string" },
-      (_request, text, done) => done(null, text ? unreadable() : undefined)
+      { parseAs: "buffer" },
+      (_request, bytes, done) =>
+        done(null, bytes.length > 0 ? unreadable() : undefined)
     )
   },
   image: (app) =>

@@ -83,6 +83,25 @@ describe.each([
     expect(await server.sql("select subject from identities")).toEqual([
       { subject: "anna" },
     ])
+    // Anna's second photo and Dora's are a secret giver's. Greta's account is gone.
+    const uploaders = await server.sql(
+      "select display_name as name from item_images left join profiles p on p.id = uploaded_by order by 1"
+    )
+    expect(uploaders.map(({ name }) => name)).toEqual([
+      "Anna",
+      "Anna",
+      "Ben",
+      "Dora",
+      null,
+    ])
+  })
+
+  test("mails none of the entries that were unread then", async () => {
+    const unread = await server.sql(
+      "update notifications set created_at = now() - interval '2 hours' where not is_read returning id"
+    )
+    expect(unread).not.toEqual([])
+    expect(await server.mailNotices()).toBe(0)
   })
 
   test("carries on", async () => {

@@ -1,7 +1,7 @@
 import { LIMITS } from "@wishlist/contract"
 import sharp from "sharp"
 import { expect, test } from "vitest"
-import { clientFor, family } from "../../__tests__/support/client"
+import { clientFor, family, shareList } from "../../__tests__/support/client"
 import { HEIC, phonePhoto, picture } from "../../__tests__/support/photos"
 import { useServer } from "../../__tests__/support/server"
 
@@ -42,12 +42,62 @@ test.each(["webp", "avif", "gif"])("%s comes through", async (format) => {
   expect((await image.stats()).dominant.r).toBeGreaterThan(180)
 })
 
-test("HEIC and a PNG's transparency come through", async () => {
+test("HEIC comes through", async () => {
   const heic = (await upload(HEIC)).image
   expect(await heic.metadata()).toMatchObject({ width: 64, height: 96 })
   expect((await heic.stats()).dominant.r).toBeGreaterThan(240)
-  const glass = await picture(8, 8, "#ff000080").png().toBuffer()
-  expect((await (await upload(glass)).image.stats()).isOpaque).toBe(false)
+})
+
+test.each(["png", "avif", "webp"])(
+  "%s keeps its transparency",
+  async (format) => {
+    const glass = await picture(8, 8, "#ff000080").toFormat(format).toBuffer()
+    for (const stored of Object.values(await upload(glass)))
+      expect((await stored.stats()).channels[3].mean).toBeCloseTo(128, -1)
+  }
+)
+
+test.each([undefined, "application/octet-stream", "application/json"])(
+  "the bytes say what a photo is, under the type %s",
+  async (type) => {
+    const { anna, item } = await family(server)
+    const { status } = await fetch(`${server.url}/items/${item.id}/image`, {
+      method: "PUT",
+      headers: {
+        authorization: `Bearer ${anna.token}`,
+        ...(type && { "content-type": type }),
+      },
+      body: HEIC,
+    })
+    expect(status).toBe(200)
+  }
+)
+
+test("a 48-megapixel photo is saved", async () => {
+  const { image } = await upload(
+    await picture(8064, 6048).jpeg({ optimiseCoding: false }).toBuffer()
+  )
+  expect(await image.metadata()).toMatchObject({ width: 1280, height: 960 })
+})
+
+test("a preview is a thumbnail for whoever is signed in, and stores nothing", async () => {
+  const { anna } = await family(server)
+  const count = () => server.sql("select count(*) from item_images")
+  const before = await count()
+  const { dataUrl } = await anna.post("/images/preview", HEIC)
+  const thumbnail = sharp(await (await fetch(dataUrl)).arrayBuffer())
+  expect((await thumbnail.stats()).dominant.r).toBeGreaterThan(240)
+  expect(await count()).toEqual(before)
+  expect(
+    await anna.outcome("POST", "/images/preview", Buffer.from("Dear Santa"))
+  ).toBe("400 invalid_image")
+  expect(
+    await clientFor(server.url, "wrong").outcome(
+      "POST",
+      "/images/preview",
+      HEIC
+    )
+  ).toBe("401 signed_out")
 })
 
 test("what is not a photo, or too large, is refused and the old image stays", async () => {
@@ -104,4 +154,47 @@ test("an image follows its item's policy and is cached privately", async () => {
     imageUrl: null,
   })
   expect(await clara.outcome("GET", imageUrl)).toBe("404 not_found")
+})
+
+test("an account's quota counts what it uploaded, and nobody else's photos", async () => {
+  const { anna, ben, list, item } = await family(server)
+  const bytes = await picture().png().toBuffer()
+  const put = (person, { id }) =>
+    person.outcome("PUT", `/items/${id}/image`, bytes)
+  const suggestion = await ben.post("/items", {
+    listId: list.id,
+    title: "Scarf",
+  })
+  await put(ben, suggestion)
+  const [{ size }] = await server.sql(
+    "select length(image) + length(thumbnail) as size from item_images where item_id = $1",
+    [suggestion.id]
+  )
+  // Leaves Ben room for one more.
+  await server.sql(
+    "update item_images set image = convert_to(repeat('x', $2), 'utf8'), thumbnail = '' where item_id = $1",
+    [suggestion.id, LIMITS.photoBytesPerAccount - size]
+  )
+
+  const lists = await Promise.all([1, 2, 3].map(() => shareList(ben, [])))
+  const outcomes = await Promise.all(lists.map(({ item }) => put(ben, item)))
+  expect(outcomes.toSorted()).toEqual([
+    "200",
+    "409 photo_quota",
+    "409 photo_quota",
+  ])
+  const [saved, refused] = ["200", "409 photo_quota"].map(
+    (outcome) => lists[outcomes.indexOf(outcome)].item
+  )
+  expect(await ben.get(`/items/${refused.id}`)).toMatchObject({
+    imageUrl: null,
+  })
+  expect(await put(ben, saved)).toBe("200")
+  expect(await put(anna, item)).toBe("200")
+
+  await ben.delete(`/items/${suggestion.id}`)
+  expect(await put(ben, refused)).toBe("200")
+  await expect(
+    server.sqlAs(ben, "select uploaded_by from item_images")
+  ).rejects.toThrow(/permission denied/)
 })

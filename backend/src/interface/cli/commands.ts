@@ -2,6 +2,7 @@ import closeWithGrace from "close-with-grace"
 import { startServer, type Server } from "../../server"
 import type { Settings } from "../../settings"
 import { backUp, restore } from "./backups"
+import { check } from "./check"
 import { seedDemo } from "./demo"
 
 export type Command = {
@@ -58,6 +59,13 @@ export const COMMANDS: Record<string, Command> = {
       keepServing(server)
       console.log(guide)
     },
+  },
+  check: {
+    argument: "address",
+    isArgumentOptional: true,
+    summary:
+      "Try the settings, the database, the public address and a test mail",
+    run: check,
   },
   backup: {
     argument: "file",
