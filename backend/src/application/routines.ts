@@ -156,6 +156,7 @@ export type Routines = {
     what: Maybe<string>,
     remedy?: Maybe<string>
   ): void
+  refuse_past_photo_quota(mostBytes: Maybe<number>): void
   release_claim(claimId: Maybe<string>): void
   remember_request(
     theKey: Maybe<string>,
