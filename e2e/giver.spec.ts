@@ -105,7 +105,9 @@ test("leaving warns first, and a leaver's purchase makes Reserve ask", async ({
   await button(page, "Reserve Mug").click()
   await choose(page, "Reserve anyway")
   await openRow(page, "Mug")
-  await expect(text(page, "Former member left after buying it")).toBeVisible()
+  await expect(
+    text(page, "Former member lost access to the list after buying it")
+  ).toBeVisible()
 })
 
 test("a suggestion is reserved as it is made, and changed by its author only", async ({
@@ -158,12 +160,12 @@ test("To buy gathers claims by date and ticks them off, and only shared lists sh
   await expect(page.getByRole("checkbox", { name: "Mug" })).toBeChecked()
   await tab(page, "Lists").click()
   await expect(text(page, "taken")).toHaveText([
-    "1 of 1 taken",
-    "1 of 2 taken · 1 purchased",
+    "1 item · 1 taken",
+    "2 items · 1 taken",
   ])
   await expect.poll(() => server.hub.byScope.has(list.id)).toBe(true)
   await anna.post("/items", { listId: list.id, title: "Lamp" })
-  await expect(text(page, "1 of 3 taken")).toBeVisible()
+  await expect(text(page, "3 items · 1 taken")).toBeVisible()
 })
 
 test("a shop link opens with no referrer", async ({ server, visit }) => {
@@ -197,7 +199,7 @@ test("chat is live, pages back, and keeps the text of a failed send", async ({
   await field(page, "Message").fill("Who has candles?")
   await page.route("**/messages", (route) => route.abort(), { times: 1 })
   await button(page, "Send").click()
-  await expect(text(page, "could not be reached")).toBeVisible()
+  await expect(text(page, "may or may not have gone through")).toBeVisible()
   await button(page, "Back").click()
   await button(page, "Group chat").click()
   await expect(field(page, "Message")).toHaveValue("Who has candles?")

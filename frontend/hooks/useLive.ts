@@ -1,13 +1,11 @@
 import type { TopicKind } from "@wishlist/contract"
 import { createContext, useEffect } from "react"
 import type { Credentials } from "@/api/auth/session-store"
-import { keepLive } from "@/api/socket/keep-live"
 import { live } from "@/api/socket/live-connection"
 
 export const LiveContext = createContext(null)
 
 export function useLiveConnection(_credentials: Credentials): null {
-  useEffect(keepLive, [])
   return null
 }
 

@@ -117,9 +117,10 @@ export function describeHistory({
     purchased: `bought ${units}`,
     purchase_undone: "undid the purchase",
     released: `released ${units}`,
-    reservation_lost: "left, which ended their reservation",
+    // Not "left": access also ends with a reset, or when a list is unlinked.
+    reservation_lost: "lost access to the list, and the reservation with it",
     reservation_lapsed: "had reserved it for an earlier occasion",
-    purchase_lost: `left after buying ${units}`,
+    purchase_lost: `lost access to the list after buying ${units}`,
   }
   return `${nameOf(giver, isMine)} ${deeds[action]}`
 }

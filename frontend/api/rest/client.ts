@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query"
 import type { ErrorReply } from "@wishlist/contract"
 import { create, isAxiosError, type AxiosRequestConfig } from "axios"
-import { endSession, loseSession } from "@/api/auth/session"
+import { loseSession } from "@/api/auth/session"
 import { currentToken } from "@/api/auth/session-store"
 import { SERVER_URL } from "@/api/device/server-url"
 import { ApiError, hasCode } from "./api-error"
@@ -113,33 +113,4 @@ export const api = {
   put: callWith("put"),
   patch: callWith("patch"),
   delete: callWith("delete"),
-}
-
-export const rest = {
-  get: <T>(url: string, params?: object): Promise<T> =>
-    send({ method: "get", url, params }),
-  post: <T = void>(url: string, data: object = {}): Promise<T> =>
-    send({ method: "post", url, data }),
-  put: (url: string, data: object): Promise<void> =>
-    send({ method: "put", url, data }),
-  patch: <T>(url: string, data: object): Promise<T> =>
-    send({ method: "patch", url, data }),
-  delete: <T = void>(url: string): Promise<T> =>
-    send({ method: "delete", url }),
-  upload: <T>(url: string, data: ArrayBuffer): Promise<T> =>
-    send({
-      method: "put",
-      url,
-      data,
-      timeout: UPLOAD_TIMEOUT_MS,
-      headers: { "Content-Type": "application/octet-stream" },
-    }),
-}
-
-/** Wipes the device without waiting, so that it also works with no connection. */
-export async function signOut(): Promise<void> {
-  http
-    .delete("/auth/session", { headers: authorization(currentToken()) })
-    .catch(() => {})
-  await endSession()
 }
