@@ -83,7 +83,9 @@ begin
   return list;
 end $$;
 
-grant select, delete, insert (item_id, image, thumbnail) on item_images to wishlist_caller;
+-- Who uploaded a photo stays unreadable, since that would name a secret giver.
+grant select (id, item_id, image, thumbnail), delete, insert (item_id, image, thumbnail)
+  on item_images to wishlist_caller;
 create policy viewers on item_images for select using (exists (select from items i where i.id = item_id));
 create policy adding on item_images for insert with check (item_refusal(item_id, 'edit') is null);
 create policy removing on item_images for delete using (item_refusal(item_id, 'edit') is null);

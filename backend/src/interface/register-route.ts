@@ -8,7 +8,11 @@ import type { Caller, Services } from "../application/ports"
 import { Refusal } from "../domain/refusal"
 import { hashSecret } from "../domain/secrets"
 import { keyHeaderSchema, statusesOf, type Route } from "./route"
-import { reserveUploadRoom } from "./upload-room"
+import {
+  keepUploadRoom,
+  reserveUploadRoom,
+  waitForUploadRoom,
+} from "./upload-room"
 
 type Input = Record<"params" | "query" | "body", unknown> & {
   intent: Intent | undefined
@@ -79,6 +83,7 @@ export function registerRoute(
   ): Promise<void> {
     reserveUploadRoom(tokenOf(request) ?? "", request, reply)
     await checkAccess(request)
+    await waitForUploadRoom(request, reply)
   }
 
   // Valid input goes straight to the use case, which checks access in the same round trip.
@@ -97,6 +102,28 @@ export function registerRoute(
     }
   }
 
+  async function answer(
+    request: FastifyRequest,
+    reply: FastifyReply
+  ): Promise<unknown> {
+    const input = await readInput(request)
+    const result = await route.handle({
+      services,
+      get caller() {
+        return callerOf(request)
+      },
+      token: tokenOf(request),
+      get client() {
+        return normalizeIP(request.ip)
+      },
+      ...input,
+      reply: reply.code(status),
+    })
+    if (result instanceof JsonText)
+      return reply.type("application/json; charset=utf-8").send(result.text)
+    return reply.send(route.reply && result)
+  }
+
   app.route({
     method: route.method,
     url: route.url,
@@ -108,23 +135,8 @@ export function registerRoute(
         ? { max: Math.ceil(LARGE_BODIES_PER_MINUTE * services.rateLimitScale) }
         : undefined,
     },
-    async handler(request, reply) {
-      const input = await readInput(request)
-      const result = await route.handle({
-        services,
-        get caller() {
-          return callerOf(request)
-        },
-        token: tokenOf(request),
-        get client() {
-          return normalizeIP(request.ip)
-        },
-        ...input,
-        reply: reply.code(status),
-      })
-      if (result instanceof JsonText)
-        return reply.type("application/json; charset=utf-8").send(result.text)
-      return reply.send(route.reply && result)
-    },
+    handler: route.bodyLimit
+      ? (request, reply) => keepUploadRoom(request, answer(request, reply))
+      : answer,
   })
 }

@@ -3,6 +3,7 @@ import { accountRoutes } from "./account"
 import { claimRoutes } from "./claims"
 import { exchangeRoutes } from "./exchanges"
 import { groupRoutes } from "./groups"
+import { imageRoutes } from "./images"
 import { inviteRoutes } from "./invites"
 import { itemRoutes } from "./items"
 import { listRoutes } from "./lists"
@@ -14,6 +15,7 @@ export const ROUTES: Route[] = [
   ...accountRoutes,
   ...listRoutes,
   ...itemRoutes,
+  ...imageRoutes,
   ...claimRoutes,
   ...messageRoutes,
   ...groupRoutes,

@@ -8,7 +8,6 @@ import {
 } from "@wishlist/contract"
 import { z } from "zod"
 import { requireItem, requireList } from "../../application/access"
-import { readImage, setImage } from "../../application/images"
 import {
   addItem,
   addItems,
@@ -16,27 +15,7 @@ import {
   openItem,
   removeItem,
 } from "../../application/items"
-import type { StoredImage } from "../../application/ports"
 import { byId, route, type Route } from "../route"
-
-function imageRoute(url: string, size: keyof StoredImage): Route {
-  return route({
-    method: "GET",
-    url,
-    summary: `Get an item's ${size}`,
-    params: byId,
-    produces: "image/webp",
-    reply: z.custom<Buffer>(),
-    async handle({ caller, params, reply }) {
-      const bytes = await readImage(caller, params.id, size)
-      reply.type("image/webp").headers({
-        "cache-control": "private, max-age=604800",
-        vary: "authorization",
-      })
-      return bytes
-    },
-  })
-}
 
 export const itemRoutes: Route[] = [
   route({
@@ -88,32 +67,4 @@ export const itemRoutes: Route[] = [
     params: byId,
     handle: ({ caller, params }) => removeItem(caller, params.id),
   }),
-  route({
-    method: "PUT",
-    url: "/items/:id/image",
-    summary: "Set an item's image",
-    params: byId,
-    consumes: "image",
-    bodyLimit: LIMITS.imageBytes,
-    reply: itemDetailSchema,
-    earlyRefusal: (tables, { id }) => requireItem(tables, id, "edit"),
-    handle: async ({ services, caller, params, body }) =>
-      setImage(
-        caller,
-        params.id,
-        await services.prepareImage(
-          (body as Buffer | undefined) ?? Buffer.alloc(0)
-        )
-      ),
-  }),
-  route({
-    method: "DELETE",
-    url: "/items/:id/image",
-    summary: "Take an item's image away",
-    params: byId,
-    reply: itemDetailSchema,
-    handle: ({ caller, params }) => setImage(caller, params.id, null),
-  }),
-  imageRoute("/images/:id", "image"),
-  imageRoute("/images/:id/thumbnail", "thumbnail"),
 ]
