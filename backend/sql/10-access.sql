@@ -65,7 +65,7 @@ end $$;
 
 create function my_access_json() returns text
 language sql stable security definer set search_path from current as $$
-  select coalesce(json_agg(json_build_object('listId', list_id, 'role', role) order by role, title), '[]')::text
+  select coalesce(json_agg(json_build_object('listId', list_id, 'role', role) order by created_at, title), '[]')::text
   from list_access join lists on id = list_id where profile_id = me();
 $$;
 

@@ -86,10 +86,12 @@ end $$;
 create function changed_fields(names text[], flags boolean[]) returns text[] immutable
 return array(select name from unnest(names, flags) as field (name, is_changed) where is_changed);
 
--- Null marks all. It queues behind an account's deletion, which takes the same rows in another order.
+-- Null marks all. An entry that is being replaced or deleted is passed over,
+-- since waiting for it while holding others could deadlock.
 create function mark_read(ids uuid[]) returns void language sql as $$
-  select hold_account();
-  update notifications set is_read = true where not is_read and (ids is null or id = any (ids));
+  update notifications set is_read = true where id = any (array(
+    select id from notifications where not is_read and (ids is null or id = any (ids)) for update skip locked
+  ));
 $$;
 grant execute on function mark_read to wishlist_session;
 

@@ -54,6 +54,8 @@ $$;
 create function delete_account() returns void
 language plpgsql security definer set search_path from current as $$
 begin
+  -- A request that renews its session holds that row before it takes any lock.
+  delete from sessions where profile_id = me();
   perform hold_everything();
   perform leave_all_exchanges();
   perform leave_all_lists();
