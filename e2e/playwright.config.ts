@@ -13,7 +13,9 @@ export default defineConfig({
     actionTimeout: 15_000,
   },
   projects: [
-    { name: "browser", testIgnore: "package.spec.ts" },
+    { name: "browser", testIgnore: ["package.spec.ts", "webkit.spec.ts"] },
+    // Needs Debian's webkit2gtk-driver, xvfb and xauth, so `npm test` leaves it to CI.
+    { name: "webkit", testMatch: "webkit.spec.ts" },
     // Builds the app once more, so `npm test` leaves it to CI.
     { name: "package", testMatch: "package.spec.ts", timeout: 1_200_000 },
   ],

@@ -13,7 +13,7 @@ import { useProfile } from "@/hooks/useProfile"
 import type { ThreadId } from "@/hooks/useThread"
 
 type ComposerProps = {
-  list?: ListDetail
+  list: ListDetail
   thread: ThreadId
   messages: Message[]
   label: string
@@ -47,7 +47,7 @@ export function Composer({
     .reduce((sum, line) => sum + Math.ceil((line.length + 1) / 34), 0)
   return (
     <BottomBar>
-      {list && <Signature list={list} />}
+      <Signature list={list} />
       <Problem message={editor.failure} />
       <View style={styles.line}>
         <View style={styles.text}>

@@ -17,7 +17,7 @@ import { useThreadScroll } from "./useThreadScroll"
 
 type ThreadProps = ThreadId & {
   /** The list that it is on. */
-  list?: ListDetail
+  list: ListDetail
   emptyText: string
   inputLabel: string
   /** Scrolls with the messages, above them. A thread without one opens at its end. */
