@@ -1,23 +1,24 @@
 import diagnostics from "node:diagnostics_channel"
 import fs from "node:fs"
-import { notificationKindSchema, PAGE_ROOTS } from "@wishlist/contract"
-import fc from "fast-check"
-import { describe, expect, test } from "vitest"
-import { statusesOf } from "../../interface/route"
-import { ROUTES } from "../../interface/routes"
-import { useServer } from "../support/server"
-import { HIDDEN_ACTIONS, VISIBLE_ACTIONS } from "./giver-actions"
+import path from "node:path"
 import {
-  createNormalizer,
-  RELATIONS,
-  rowsOfOwner,
-  stableReply,
-} from "./observations"
-import { actAsOwner, OWNER_ACTION_NAMES } from "./owner-actions"
-import { createWorld, pick } from "./world"
+  INVITE_PAGES,
+  notificationKindSchema,
+  PAGE_ROOTS,
+} from "@wishlist/contract"
+import fc from "fast-check"
+import { afterAll, describe, expect, test } from "vitest"
+import { cleanUp, scratchFolder } from "../support/process"
+import { useServer } from "../support/server"
+import { exercised, expectSameForOwners } from "./compare"
+import { GIVING, VISIBLE } from "./giver-actions"
+import { LEAKS } from "./leaks"
+import { RELATIONS } from "./observations"
+import { OWNER_ROUTES } from "./owner-actions"
+import { searchOptions } from "./search"
+import { anyStory, STORIES, TOUR } from "./stories"
 
-// The promise: nothing the owner can observe depends on what givers did. The same
-// steps run in a busy world and in a quiet one, which skips the hidden ones.
+// The promise: nothing that an owner can observe depends on what givers did.
 
 const servedRoutes = new Set()
 diagnostics.subscribe("fastify.initialization", ({ fastify }) =>
@@ -25,160 +26,63 @@ diagnostics.subscribe("fastify.initialization", ({ fastify }) =>
     [method].flat().forEach((verb) => servedRoutes.add(`${verb} ${url}`))
   )
 )
-const options = { env: { METRICS_TOKEN: "a token that the owner lacks" } }
-const [busy, quiet] = [useServer(options), useServer(options)]
-const exercised = new Set()
-let casts = 0
 
-function expectDocumented(name, { status, body }) {
-  const route = ROUTES.find(({ method, url }) => name === `${method} ${url}`)
-  expect(status).toBeLessThan(500)
-  if (!route || status >= 400) return
-  expect(statusesOf(route)).toContain(status)
-  expect(route.reply?.parse(body)).toEqual(body)
-}
-
-async function takeFrames(world) {
-  await world.server.settle()
-  const frames = await Promise.all(
-    world.lines.map((line) =>
-      line.socket.readyState === 1
-        ? Promise.race([line.drain(), line.closed.then(() => [])])
-        : []
-    )
+// In place of the web build, pages that hold only what the server fills in.
+const webDir = scratchFolder()
+for (const page of Object.values(INVITE_PAGES))
+  fs.writeFileSync(
+    path.join(webDir, page),
+    "{{title}} {{ownerName}} {{invite}} {{publicUrl}}"
   )
-  for (const { type, notification } of frames.flat())
-    exercised.add(type).add(notification?.kind)
-  return frames[0]
+afterAll(cleanUp)
+
+const options = {
+  webDir,
+  env: { METRICS_TOKEN: "a token that the owner lacks" },
 }
+const servers = [useServer(options), useServer(options)]
+const [busy] = servers
 
-/** All that the owner observes, step by step. */
-async function live(server, cast, steps) {
-  const world = await createWorld(server, cast)
-  const { inOrder, asSet } = createNormalizer()
-  inOrder([
-    world.people.map(({ id }) => id),
-    world.list.id,
-    world.wishIds,
-    world.exchange.id,
-  ])
-  const seen = []
-  let rows = await rowsOfOwner(world)
+describe("owners see the same in both worlds", () => {
+  test("on a tour of every route", () => expectSameForOwners(servers, TOUR), 0)
 
-  for (const { name, who, n } of steps) {
-    const giver = pick(world.givers, who)
-    if (name in HIDDEN_ACTIONS) {
-      if (server === quiet) continue
-      await HIDDEN_ACTIONS[name](world, giver, n)
-      const after = {
-        frames: await takeFrames(world),
-        rows: await rowsOfOwner(world),
-      }
-      expect(after, `the owner noticed ${name}`).toEqual({ frames: [], rows })
-      continue
-    }
-    let reply = null
-    if (name in VISIBLE_ACTIONS) await VISIBLE_ACTIONS[name](world, giver, n)
-    else reply = await actAsOwner(world, name, n)
-    if (reply?.status) expectDocumented(name, reply)
-    if (name === "GET /exchanges/:id/exclusions" && reply.status === 200)
-      reply.body = asSet(reply.body)
-
-    const frames = await takeFrames(world)
-    rows = await rowsOfOwner(world)
-    seen.push({
-      name,
-      reply: reply && inOrder(stableReply(reply)),
-      frames: asSet(frames),
-      rows: asSet(rows.map(({ name, row }) => `${name} ${row}`)),
-      mails: asSet(server.mails.filter(({ to }) => to === world.owner.email)),
-    })
-  }
-  for (const line of world.lines) line.socket.terminate()
-  return seen
-}
-
-async function expectSameForOwner(steps) {
-  const cast = casts++
-  const [inBusy, inQuiet] = await Promise.allSettled([
-    live(busy, cast, steps),
-    live(quiet, cast, steps),
-  ])
-  for (const { reason } of [inBusy, inQuiet]) if (reason) throw reason
-  inQuiet.value.forEach((step, index) =>
-    expect(inBusy.value[index], "the owner noticed a difference").toEqual(step)
+  test.each(Object.entries(STORIES))("when %s", (_name, steps) =>
+    expectSameForOwners(servers, steps)
   )
-}
 
-const step = (name, who = 0, n = 0) => ({ name, who, n })
-const byEveryGiver = (...names) =>
-  names.flatMap((name) => [0, 1, 2].map((who) => step(name, who, who)))
-const EVERYTHING_HIDDEN = byEveryGiver(
-  "suggest",
-  "addPhoto",
-  "reserve",
-  "buy",
-  "comment",
-  "chat"
-)
-
-test("the owner's tour of every route is the same in both worlds", async () => {
-  await expectSameForOwner([
-    ...EVERYTHING_HIDDEN,
-    ...OWNER_ACTION_NAMES.flatMap((name) =>
-      [0, 1, 3].map((n) => step(name, 0, n))
-    ),
-  ])
-})
-
-test("givers coming and going look the same in both worlds", async () => {
-  await expectSameForOwner([
-    ...byEveryGiver(...Object.keys(HIDDEN_ACTIONS)),
-    ...EVERYTHING_HIDDEN,
-    ...byEveryGiver("rename", "leave", "join"),
-    step("deleteAccount", 1),
-    step("GET /lists/:id"),
-    step("GET /notifications"),
-    step("DELETE /me"),
-  ])
-})
-
-test("so does any order of the owner's and the givers' actions", async () => {
-  const steps = (names) =>
-    fc.record({
-      name: fc.constantFrom(...names),
-      who: fc.nat(2),
-      n: fc.nat(11),
-    })
-  const anyStep = fc.oneof(
-    { weight: 6, arbitrary: steps(Object.keys(HIDDEN_ACTIONS)) },
-    {
-      weight: 8,
-      arbitrary: steps(
-        OWNER_ACTION_NAMES.filter((name) => name !== "DELETE /me")
+  test(
+    "in any order of their own and the givers' actions",
+    () =>
+      fc.assert(
+        fc.asyncProperty(anyStory, (steps) =>
+          expectSameForOwners(servers, steps)
+        ),
+        searchOptions(5)
       ),
-    },
-    { weight: 1, arbitrary: steps(Object.keys(VISIBLE_ACTIONS)) }
+    0
   )
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(anyStep, { minLength: 40, maxLength: 60 }),
-      expectSameForOwner
-    ),
-    {
-      seed: Number(process.env.SEED ?? 20270106),
-      numRuns: Number(process.env.RUNS ?? 8),
-      endOnFailure: true,
-    }
-  )
-}, 0)
+})
 
 describe("the comparison covers", () => {
+  const missing = (names) => names.filter((name) => !exercised.has(name))
+
   test("every route", () => {
-    const isPage = (name) => ["*", ...PAGE_ROOTS].includes(name.split("/")[1])
-    expect([...servedRoutes].filter((name) => !isPage(name)).sort()).toEqual(
-      [...OWNER_ACTION_NAMES].sort()
+    const isFile = (name) =>
+      name !== "GET /join/:code" &&
+      ["*", ...PAGE_ROOTS].includes(name.split("/")[1])
+    expect([...servedRoutes].filter((name) => !isFile(name)).sort()).toEqual(
+      [...OWNER_ROUTES].sort()
     )
+  })
+
+  test("a success of each thing that givers do", () => {
+    expect(missing(Object.keys({ ...GIVING, ...VISIBLE }))).toEqual([])
+  })
+
+  test("a success on each route that an owner may use", () => {
+    const isClosed = (name) =>
+      /metrics|ws|social|claims\/|\/claims$|lapse|comments|messages/.test(name)
+    expect(missing(OWNER_ROUTES.filter((name) => !isClosed(name)))).toEqual([])
   })
 
   test("every table and view", async () => {
@@ -191,12 +95,10 @@ describe("the comparison covers", () => {
         .map(({ relname }) => relname)
         .sort()
     expect(named(true)).toEqual(
-      [...RELATIONS.visible, ...RELATIONS.empty].sort()
+      [...RELATIONS.visible, ...RELATIONS.hidden].sort()
     )
     expect(named(false)).toEqual(RELATIONS.forbidden)
-
-    await expectSameForOwner(EVERYTHING_HIDDEN)
-    for (const name of RELATIONS.empty) {
+    for (const name of RELATIONS.hidden) {
       expect(
         await busy.sql(`select from ${name} limit 1`),
         `givers wrote no ${name}`
@@ -211,39 +113,20 @@ describe("the comparison covers", () => {
     )
     const events = contract.match(/(?<=")[a-z]+\.[a-z]+(?=")/g)
     expect(events).toContain("claim.changed")
-    expect(
-      [...events, ...notificationKindSchema.options].filter(
-        (name) => !exercised.has(name)
-      )
-    ).toEqual([])
+    expect(missing([...events, ...notificationKindSchema.options])).toEqual([])
   })
 })
 
-test.each([
-  [
-    "a policy lets the owner read claims",
-    "create policy leak on claims using (true)",
-    "drop policy leak on claims",
-  ],
-  [
-    "a policy lets the owner read suggestions",
-    "create policy leak on items for select using (list_id in (select id from lists))",
-    "drop policy leak on items",
-  ],
-  [
-    "a claim touches its item",
-    `create function leak() returns trigger language plpgsql as
-       'begin update items set note = note where id = new.item_id; return null; end';
-     create trigger leak after insert on claims for each row execute function leak()`,
-    "drop function leak cascade",
-  ],
-])("it goes red when %s", async (_name, weaken, restore) => {
-  await busy.sql(weaken)
-  try {
-    await expect(expectSameForOwner(EVERYTHING_HIDDEN)).rejects.toThrow(
-      /the owner noticed/
-    )
-  } finally {
-    await busy.sql(restore)
+test.each(Object.entries(LEAKS))(
+  "it goes red when %s",
+  async (_name, [plant, takeOut, steps]) => {
+    for (const server of servers) await server.sql(plant)
+    try {
+      await expect(expectSameForOwners(servers, steps)).rejects.toThrow(
+        /an owner noticed/
+      )
+    } finally {
+      for (const server of servers) await server.sql(takeOut)
+    }
   }
-})
+)
