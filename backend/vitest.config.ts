@@ -12,6 +12,7 @@ export default defineConfig({
           name: "embedded",
           include: ["src/**/*.test.ts", "../contract/src/**/*.test.ts"],
           exclude: ["**/*.postgres.test.ts"],
+          globalSetup: "src/__tests__/support/shared-folder.ts",
         },
       },
       {

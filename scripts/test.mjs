@@ -19,6 +19,7 @@ if (process.env.CI && skipped.length > 0) {
 
 run(["vitest", "run", ...(findPostgres() ? [] : ["--project", "embedded"])], {
   cwd: path.join(ROOT, "backend"),
+  env: { TEST_THE_BUILD: "1" },
 })
 run(["jest"], { cwd: path.join(ROOT, "frontend") })
 if (findChromium())

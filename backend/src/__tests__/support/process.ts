@@ -17,6 +17,8 @@ export const FROM_BUILD = [
   process.execPath,
   fromHere("../../../../dist/server/main.mjs"),
 ]
+// The build starts seconds sooner. Whoever sets this has just made it.
+const PROGRAM = process.env.TEST_THE_BUILD ? FROM_BUILD : FROM_SOURCE
 
 const folders = []
 const children = new Set<ChildProcess>()
@@ -58,14 +60,14 @@ function launch(args, env, command) {
   return { child, output, ended }
 }
 
-export function runCommand(args, env = {}, program = FROM_SOURCE) {
+export function runCommand(args, env = {}, program = PROGRAM) {
   return launch(args, env, program).ended
 }
 
 /** The server as its own process. Sign-in codes are read from what it prints. */
 export async function spawnServer(
   env = {},
-  { program = FROM_SOURCE, args = [] } = {}
+  { program = PROGRAM, args = [] } = {}
 ) {
   const { child, output, ended } = launch(args, env, program)
   const [, url] = await until(() => {

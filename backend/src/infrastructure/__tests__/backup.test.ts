@@ -22,7 +22,10 @@ import {
   runCommand,
   scratchFolder,
 } from "../../__tests__/support/process"
-import { startTestServer } from "../../__tests__/support/server"
+import {
+  startTestServer,
+  withEmptyDatabase,
+} from "../../__tests__/support/server"
 import { readSettings } from "../../settings"
 import { restoreBackup } from "../backup/restore"
 import { writeBackup } from "../backup/write"
@@ -71,6 +74,7 @@ let source, server, people, file, printed, rows
 
 beforeAll(async () => {
   source = await emptyPlace()
+  if (!clusterUrl) withEmptyDatabase(source.storage.path)
   server = await startTestServer({ storage: source.storage })
   people = await family(server, [
     { title: "Mug 🎁", note: 'Line\n\t"two" \\ \u2028 three \u2029 four' },
@@ -123,9 +127,7 @@ test("a backup made during writes is of one moment", async () => {
 })
 
 test("what is not a whole backup restores nothing, and a whole one every row, in any order of tables", async () => {
-  const target = await startTestServer({
-    storage: (await emptyPlace()).storage,
-  })
+  const target = await startTestServer()
   onTestFinished(target.close)
   const restore = (content) =>
     restoreBackup(target.engine.pool, fileOf(content))

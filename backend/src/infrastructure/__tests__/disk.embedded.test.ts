@@ -15,12 +15,13 @@ import {
   scratchFolder,
   spawnServer,
 } from "../../__tests__/support/process"
+import { withEmptyDatabase } from "../../__tests__/support/server"
 
 const preload = (file) =>
   `--require ${JSON.stringify(fileURLToPath(new URL(file, import.meta.url)))}`
 const flags = scratchFolder()
 const env = {
-  DATA_DIR: scratchFolder(),
+  DATA_DIR: withEmptyDatabase(scratchFolder()),
   DISK_FULL: path.join(flags, "full"),
   DISK_LOW: path.join(flags, "low"),
   DISK_DIARY: path.join(flags, "diary"),

@@ -9,7 +9,10 @@ import {
   scratchFolder,
   spawnServer,
 } from "../../__tests__/support/process"
-import { startTestServer } from "../../__tests__/support/server"
+import {
+  startTestServer,
+  withEmptyDatabase,
+} from "../../__tests__/support/server"
 import { runUpkeepIfDue } from "../database/upkeep"
 
 afterAll(cleanUp)
@@ -22,7 +25,7 @@ function filesOf(folder) {
 }
 
 async function serverOnFolder() {
-  const folder = scratchFolder()
+  const folder = withEmptyDatabase(scratchFolder())
   const server = await startTestServer({
     storage: { kind: "folder", path: folder },
   })
@@ -31,7 +34,7 @@ async function serverOnFolder() {
 }
 
 test("after kill -9 during writes, 8 times, every acknowledged write is there", async () => {
-  const env = { DATA_DIR: scratchFolder() }
+  const env = { DATA_DIR: withEmptyDatabase(scratchFolder()) }
   let server = await spawnServer(env)
   const { ben, list } = await family(server)
   const path = `/lists/${list.id}/messages`
@@ -65,7 +68,7 @@ test("after kill -9 during writes, 8 times, every acknowledged write is there", 
 }, 300_000)
 
 test("a second server on the folder exits with one line, and the first shuts down cleanly", async () => {
-  const env = { DATA_DIR: scratchFolder() }
+  const env = { DATA_DIR: withEmptyDatabase(scratchFolder()) }
   const server = await spawnServer(env)
   const { anna } = await family(server)
   for (const args of [[], ["restore", "family.backup"]]) {
@@ -78,6 +81,24 @@ test("a second server on the folder exits with one line, and the first shuts dow
   expect(await server.stop()).toMatchObject({ exitCode: 0, stderr: "" })
   expect(await line.closed).toBe(1012)
 })
+
+test.runIf(process.getuid?.() === 0)(
+  "root does not open another user's folder",
+  async () => {
+    const DATA_DIR = withEmptyDatabase(scratchFolder())
+    fs.chownSync(path.join(DATA_DIR, "database"), 65534, 65534)
+    const before = filesOf(DATA_DIR)
+    expect(
+      await runCommand(["backup", path.join(scratchFolder(), "file")], {
+        DATA_DIR,
+      })
+    ).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/not as root/),
+    })
+    expect(filesOf(DATA_DIR)).toEqual(before)
+  }
+)
 
 test.each([
   { storage: 2, schema: 1 },

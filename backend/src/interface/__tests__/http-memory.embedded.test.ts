@@ -4,13 +4,21 @@ import { exclusionsSchema, LIMITS } from "@wishlist/contract"
 import { afterAll, beforeAll, describe, expect, test } from "vitest"
 import { family, startExchange } from "../../__tests__/support/client"
 import { picture } from "../../__tests__/support/photos"
-import { cleanUp, spawnServer } from "../../__tests__/support/process"
+import {
+  cleanUp,
+  scratchFolder,
+  spawnServer,
+} from "../../__tests__/support/process"
+import { withEmptyDatabase } from "../../__tests__/support/server"
 import { ROUTES } from "../routes"
 
 let server, anna, ben, list, item, exchange
 
 beforeAll(async () => {
-  server = await spawnServer({ NODE_OPTIONS: "--max-old-space-size=192" })
+  server = await spawnServer({
+    DATA_DIR: withEmptyDatabase(scratchFolder()),
+    NODE_OPTIONS: "--max-old-space-size=192",
+  })
   ;({ anna, ben, list, item } = await family(server))
   exchange = await startExchange(anna, [ben])
 })
