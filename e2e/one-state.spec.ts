@@ -27,7 +27,10 @@ test("a list is fetched once on opening, and misses no event", async ({
   server,
   visit,
 }) => {
-  const { ben, clara, list, item } = await family(server)
+  const { ben, clara, list, item } = await family(server, [
+    { title: "Mug" },
+    { title: "Book" },
+  ])
   let reads = 0
   const page = await visit(ben, `/list/${list.id}`, {
     // Clara reserves after the server has answered, and before the answer arrives.
@@ -42,6 +45,18 @@ test("a list is fetched once on opening, and misses no event", async ({
   await openRow(page, "Mug")
   await expect(text(page, "Clara reserved it")).toBeVisible()
   expect(reads).toBe(1)
+
+  await button(page, "Back").click()
+  await button(page, "Reserve Book").click()
+  await button(page, "Back").click()
+  const claimsRead = page.waitForResponse("**/claims")
+  await tab(page, "To buy").click()
+  await claimsRead
+  await tab(page, "Lists").click()
+  await text(page, /^Anna$/).click()
+  await clara.delete(`/claims/${(await clara.get("/claims"))[0].id}`)
+  await expect(row(page, "Mug")).toContainText("Free")
+  await expect.poll(() => reads).toBe(2)
 })
 
 test("what was just reserved is in To buy with no signal", async ({
