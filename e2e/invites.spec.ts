@@ -78,7 +78,7 @@ test("a wedding's QR code scans in dark mode, and lasts until a week after the d
   await expect.poll(scan).toBe(invite.url)
 })
 
-test("a member's link leads to their list after the code has ended, and with no server", async ({
+test("a member's link leads to their list after the code has ended, and offline", async ({
   server,
   visit,
 }) => {
@@ -87,14 +87,13 @@ test("a member's link leads to their list after the code has ended, and with no 
   const page = await visit(ben, `/join/${code}`)
   await expect(row(page, "Mug")).toBeVisible()
 
-  const isApi = ({ pathname }) =>
-    /^\/(invites|lists|me|healthz)\b/.test(pathname)
-  await page.route(isApi, (route) => route.abort())
+  await page.waitForFunction(() => navigator.serviceWorker.controller)
+  await page.context().setOffline(true)
   await page.goto(`/join/${code}`)
   await expect(row(page, "Mug")).toBeVisible()
   await expect(text(page, /^Offline/)).toBeVisible()
 
-  await page.unroute(isApi)
+  await page.context().setOffline(false)
   await anna.delete(`/lists/${list.id}/members/${ben.id}`)
   await page.goto(`/join/${code}`)
   await expect(heading(page, "Invite no longer valid")).toBeVisible()

@@ -2,16 +2,22 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { useMemo, useState, type ComponentType, type ReactElement } from "react"
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from "react"
 import { useTheme } from "react-native-paper"
 import { useArrival } from "@/api/auth/arrival"
 import type { Credentials } from "@/api/auth/session-store"
 import { closeSheet } from "@/api/overlays"
 import type { AppTheme } from "@/constants/theme"
-import { LiveContext, useLiveConnection } from "@/hooks/useLive"
 import { later } from "./later"
 import { LINKING, stateForPath } from "./linking"
 import { ListScreen } from "./lists/ListScreen"
@@ -64,35 +70,44 @@ function navigationTheme({ dark, tokens }: AppTheme): Theme {
   }
 }
 
-type NavigatorProps = { credentials: Credentials }
+type NavigatorProps = { credentials?: Credentials }
 
-export function Navigator({ credentials }: NavigatorProps): ReactElement {
+export function Navigator(_props: NavigatorProps): ReactElement {
   const theme = useTheme<AppTheme>()
   const [initialState] = useState(() =>
     stateForPath(useArrival.getState().path)
   )
+  const navigation = useNavigationContainerRef()
+  const shown = useRef<string>(undefined)
+
+  // The state also changes when a covered screen is first drawn.
+  function closeSheetOfLastScreen(): void {
+    const key = navigation.getCurrentRoute()?.key
+    if (key !== shown.current) closeSheet()
+    shown.current = key
+  }
 
   return (
-    <LiveContext value={useLiveConnection(credentials)}>
-      <NavigationContainer
-        theme={useMemo(() => navigationTheme(theme), [theme])}
-        linking={LINKING}
-        initialState={initialState}
-        // A page's title would stay in the browser's history.
-        documentTitle={{ enabled: false }}
-        onStateChange={closeSheet}
-      >
-        <Stack.Navigator {...STACKING}>
-          {Object.entries(SCREENS).map(([name, screen]) => (
-            <Stack.Screen
-              key={name}
-              name={name as keyof StackRoutes}
-              component={screen as ComponentType}
-              getId={idOf}
-            />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-    </LiveContext>
+    <NavigationContainer
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      linking={LINKING}
+      initialState={initialState}
+      // A page's title would stay in the browser's history.
+      documentTitle={{ enabled: false }}
+      ref={navigation}
+      onReady={() => (shown.current = navigation.getCurrentRoute()?.key)}
+      onStateChange={closeSheetOfLastScreen}
+    >
+      <Stack.Navigator {...STACKING}>
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackRoutes}
+            component={screen as ComponentType}
+            getId={idOf}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
   )
 }

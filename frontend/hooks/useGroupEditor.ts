@@ -33,7 +33,7 @@ export function useGroupEditor(
       queryClient.setQueryData(keys.group(saved.id), saved)
       if (listId)
         await setShared(listId, saved.id, true).catch(
-          despite("The group was started, but sharing your list failed.")
+          despite("The group was started, but may not have your list yet.")
         )
       onSaved(saved.id)
     }

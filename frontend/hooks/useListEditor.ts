@@ -94,11 +94,11 @@ export function useListEditor(
 
       for (const [id, isShared] of Object.entries(sharing))
         await setShared(saved.id, id, isShared).catch(
-          despite("The list was saved, but changing its groups failed.")
+          despite("The list was saved, but its groups may not be.")
         )
       if (exchangeId)
         await link(exchangeId, saved.id).catch(
-          despite("The list was saved, but linking it failed.")
+          despite("The list was saved, but may not be linked.")
         )
       onSaved(saved.id, recipient === "us")
     }

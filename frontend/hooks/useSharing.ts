@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { ListGroup } from "@wishlist/contract"
+import { useState } from "react"
 import { keys } from "@/api/cache/keys"
 import { patch, refresh } from "@/api/cache/query-client"
 import { ApiError } from "@/api/rest/api-error"
@@ -37,15 +38,23 @@ export async function setShared(
     void refresh(key)
 }
 
-export function useSetShared(): (
-  ...change: Parameters<typeof setShared>
-) => void {
-  const { write } = useWrite()
-  return (id, groupId, isShared) =>
-    write(
-      () => setShared(id, groupId, isShared),
-      `${id} ${groupId} ${isShared}`
-    )
+type Sharer = {
+  /** Asked for and not yet answered, by group id, so that a tick moves at once. */
+  pending: Record<string, boolean | undefined>
+  share(listId: string, groupId: string, isShared: boolean): void
+}
+
+export function useSharer(): Sharer {
+  const { writeInTurn, isWriting } = useWrite()
+  const [asked, setAsked] = useState<Sharer["pending"]>({})
+  const pending = isWriting ? asked : {}
+  return {
+    pending,
+    share(listId, groupId, isShared) {
+      setAsked({ ...pending, [groupId]: isShared })
+      writeInTurn(() => setShared(listId, groupId, isShared))
+    },
+  }
 }
 
 /** For a step that fails after the first part of a save went through. */

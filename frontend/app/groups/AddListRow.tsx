@@ -5,7 +5,7 @@ import { askFirst, showMenu } from "@/api/overlays"
 import { Row } from "@/components/Row"
 import { RowIcon } from "@/components/RowIcon"
 import { useLists } from "@/hooks/useLists"
-import { useSetShared } from "@/hooks/useSharing"
+import { useSharer } from "@/hooks/useSharing"
 import { keptListWarning } from "@/utils/listQuestions"
 import { recipientOf } from "@/utils/people"
 
@@ -13,7 +13,7 @@ type AddListRowProps = { group: Group }
 
 export function AddListRow({ group }: AddListRowProps): ReactElement {
   const navigation = useNavigation()
-  const setShared = useSetShared()
+  const { share } = useSharer()
   const unshared = (useLists().data ?? []).filter(
     ({ id, role }) =>
       role !== "participant" && !group.lists.some((list) => list.id === id)
@@ -21,8 +21,8 @@ export function AddListRow({ group }: AddListRowProps): ReactElement {
   const create = (): void =>
     navigation.navigate("ListEditor", { groupId: group.id })
 
-  function share({ id, forName }: ListSummary): void {
-    const send = (): void => setShared(id, group.id, true)
+  function add({ id, forName }: ListSummary): void {
+    const send = (): void => share(id, group.id, true)
     if (!forName) return send()
     const title = `Share with ${group.name}?`
     askFirst(
@@ -35,7 +35,7 @@ export function AddListRow({ group }: AddListRowProps): ReactElement {
     showMenu(`Share with ${group.name}`, [
       ...unshared.map((list) => ({
         label: `${list.title}, for ${recipientOf(list)}`,
-        onPress: () => share(list),
+        onPress: () => add(list),
       })),
       { label: "Create a new list", icon: "plus", onPress: create },
     ])

@@ -7,8 +7,8 @@ import { aboutUnsharing } from "@/utils/listQuestions"
 
 type GroupChipsProps = {
   groups: ListGroup[]
-  /** Ticks that an editor has not saved yet, by group id. */
-  unsaved?: Record<string, boolean>
+  /** Ticks that are not saved yet, by group id. */
+  unsaved?: Record<string, boolean | undefined>
   onChange(group: ListGroup, isShared: boolean): void
 }
 

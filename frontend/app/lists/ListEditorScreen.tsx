@@ -77,14 +77,9 @@ function GroupsField({ editor, list }: FieldsProps): ReactElement | null {
       <GroupChips
         groups={groups}
         unsaved={field.value}
-        onChange={(group, isShared) => {
-          const { [group.id]: _before, ...others } = field.value
-          field.onChange(
-            isShared === group.isShared
-              ? others
-              : { ...others, [group.id]: isShared }
-          )
-        }}
+        onChange={({ id }, isShared) =>
+          field.onChange({ ...field.value, [id]: isShared })
+        }
       />
     </Field>
   )

@@ -12,7 +12,7 @@ import { SectionTitle } from "@/components/SectionTitle"
 import { StackScreen } from "@/components/StackScreen"
 import { useKnownList } from "@/hooks/useLists"
 import { useRoster } from "@/hooks/useRoster"
-import { useListGroups, useSetShared } from "@/hooks/useSharing"
+import { useListGroups, useSharer } from "@/hooks/useSharing"
 import { keptListWarning } from "@/utils/listQuestions"
 import { dotted } from "@/utils/words"
 import { GroupChips } from "../groups/GroupChips"
@@ -36,7 +36,7 @@ type ListProps = { list: ListDetail }
 
 function WaysIn({ list }: ListProps): ReactElement {
   const groups = useListGroups(list.id).data ?? []
-  const setShared = useSetShared()
+  const { pending, share } = useSharer()
   return (
     <>
       {!!list.forName && (
@@ -61,9 +61,8 @@ function WaysIn({ list }: ListProps): ReactElement {
           <Block>
             <GroupChips
               groups={groups}
-              onChange={(group, isShared) =>
-                setShared(list.id, group.id, isShared)
-              }
+              unsaved={pending}
+              onChange={(group, isShared) => share(list.id, group.id, isShared)}
             />
           </Block>
         </>
