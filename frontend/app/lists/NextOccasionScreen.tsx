@@ -20,13 +20,20 @@ import { openWishes } from "@/utils/describeList"
 import type { ScreenFor } from "../routes"
 import { OccasionFields } from "./OccasionFields"
 
-type NextOccasionProps = { list: ListDetail; onSaved(): void }
+type NextOccasionProps = {
+  list: ListDetail
+  isLeaving: boolean
+  onSaved(): void
+}
 
 /** Not a Form, which would draw each of up to 1,000 wishes. It shows nothing that givers did, also to a keeper. */
-function NextOccasion({ list, onSaved }: NextOccasionProps): ReactElement {
+function NextOccasion({
+  list,
+  isLeaving,
+  onSaved,
+}: NextOccasionProps): ReactElement {
   const colors = useColors()
-  const { isLeaving, exit } = useExit()
-  const editor = useNextOccasionEditor(list, () => exit(onSaved))
+  const editor = useNextOccasionEditor(list, onSaved)
   const { control } = editor.form
   const { field } = useController({ control, name: "receivedItemIds" })
   const { isDirty, errors } = useFormState({ control })
@@ -98,10 +105,17 @@ export function NextOccasionScreen({
   navigation,
 }: ScreenFor<"NextOccasion">): ReactElement {
   const query = useKnownList(route.params.id)
+  const { isLeaving, exit } = useExit()
   return (
     <StackScreen title="Next occasion" fetchedAt={query.dataUpdatedAt}>
       <Loaded query={query}>
-        {(list) => <NextOccasion list={list} onSaved={navigation.goBack} />}
+        {(list) => (
+          <NextOccasion
+            list={list}
+            isLeaving={isLeaving}
+            onSaved={() => exit(navigation.goBack)}
+          />
+        )}
       </Loaded>
     </StackScreen>
   )

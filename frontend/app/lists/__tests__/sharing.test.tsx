@@ -1,6 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { Share } from "react-native"
-import { family, launch, press, signUp, type } from "./support/phone"
+import {
+  family,
+  launch,
+  press,
+  signUp,
+  type,
+} from "../../__tests__/support/phone"
 
 test("a group is started from Share, and its link goes to the phone's share menu", async () => {
   const { anna, list } = await family()
