@@ -1,5 +1,5 @@
 import type { ListDetail } from "@wishlist/contract"
-import { lazy, Suspense, useState, type ReactElement } from "react"
+import { useEffect, useState, type ReactElement } from "react"
 import { showMenu } from "@/api/overlays"
 import { BottomBar } from "@/components/BottomBar"
 import { Button } from "@/components/Button"
@@ -11,16 +11,29 @@ import { useReorder } from "@/hooks/useReorder"
 import { openWishes } from "@/utils/describeList"
 import type { ScreenFor } from "../routes"
 
-// Dragging takes 200 kB of script that nothing else needs.
-const SortableWishes = lazy(async () => ({
-  default: (await import("./SortableWishes")).SortableWishes,
-}))
+type Dragging = typeof import("./SortableWishes")
+
+/** 200 kB of script that nothing else needs. React's `lazy` would hold its spinner for 300 ms. */
+function useDragging(): Dragging | undefined {
+  const [loaded, setLoaded] = useState<{ code?: Dragging; failure?: unknown }>(
+    {}
+  )
+  useEffect(() => {
+    import("./SortableWishes").then(
+      (code) => setLoaded({ code }),
+      (failure) => setLoaded({ failure })
+    )
+  }, [])
+  if (loaded.failure) throw loaded.failure
+  return loaded.code
+}
 
 /** Dragging needs every row drawn, so a long list is reordered a part at a time. */
 const PART = 30
 
 function Wishes({ list }: { list: ListDetail }): ReactElement {
   const { move, movesFor } = useReorder(list)
+  const dragging = useDragging()
   const [chosen, setChosen] = useState(0)
   const wishes = openWishes(list)
   const starts = wishes.flatMap((_, index) => (index % PART ? [] : index))
@@ -39,16 +52,15 @@ function Wishes({ list }: { list: ListDetail }): ReactElement {
     )
   }
 
+  if (!dragging) return <Spinner />
   return (
     <>
-      <Suspense fallback={<Spinner />}>
-        <SortableWishes
-          key={start}
-          items={wishes.slice(start, start + PART)}
-          onMove={(id, index) => move(id, start + index)}
-          onMenu={(item) => showMenu(item.title, movesFor(item))}
-        />
-      </Suspense>
+      <dragging.SortableWishes
+        key={start}
+        items={wishes.slice(start, start + PART)}
+        onMove={(id, index) => move(id, start + index)}
+        onMenu={(item) => showMenu(item.title, movesFor(item))}
+      />
       {starts.length > 1 && (
         <BottomBar>
           <Button
