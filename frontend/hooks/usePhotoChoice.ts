@@ -2,6 +2,7 @@ import { LIMITS } from "@wishlist/contract/plain"
 import { useRef, useState } from "react"
 import { pickPhoto, type PickedPhoto } from "@/api/device/photos"
 import { ApiError, logIfUnexpected, messageOf } from "@/api/rest/api-error"
+import { api } from "@/api/rest/client"
 
 /** `source` is the local address of what will be uploaded. */
 type Chosen = { preview: string; source: string }
@@ -34,7 +35,8 @@ async function prepare({ uri, shrink }: PickedPhoto): Promise<Chosen> {
   const start = String.fromCharCode(...new Uint8Array(body.slice(0, 8)))
   if (!PHOTO_START.test(start)) throw ApiError.of("invalid_image")
   if (body.byteLength > LIMITS.imageBytes) throw ApiError.of("too_large")
-  return { preview: uri, source: uri }
+  const { dataUrl } = await api.post("/images/preview", { body })
+  return { preview: dataUrl, source: uri }
 }
 
 export function usePhotoChoice(stored: string | null): PhotoChoice {
