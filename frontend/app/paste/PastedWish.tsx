@@ -1,3 +1,4 @@
+import { tidyLine } from "@wishlist/contract"
 import { memo, type ReactElement } from "react"
 import { LOCALE } from "@/api/device/locale"
 import { Icon } from "@/components/Icon"
@@ -19,12 +20,13 @@ type PastedWishProps = Omit<Preview, "rows"> & {
 }
 
 function factsOf({ form, fields }: PreviewRow): string {
-  if (!fields) return dotted(form.price, form.url)
+  if (!fields)
+    return dotted(form.price && `${form.price} ${form.currency}`, form.url)
   return dotted(
     fields.price && formatMoney(fields.price, fields.currency!, LOCALE),
     form.quantity > 1 && `${form.quantity} wanted`,
     fields.url && hostOf(fields.url),
-    fields.note?.replaceAll("\n", " · ")
+    fields.note && `Note: ${tidyLine(fields.note)}`
   )
 }
 

@@ -8,6 +8,9 @@ const LONGEST_LINE = 2 * (LIMITS.itemTitle + LIMITS.url + LIMITS.note)
 const MOST_LINES = 20 * LIMITS.wishesPerList
 const MOST_CHARACTERS = 4_000_000
 
+/** Chats and assistants put these around a table. */
+const CODE_FENCE = /^```\w*$/gm
+
 /** Why a text is not read at all. */
 export function sizeProblem(text: string): string | null {
   const lines = text.split(/\r\n?|\n/, MOST_LINES + 1)
@@ -22,7 +25,10 @@ export function sizeProblem(text: string): string | null {
 /** Every line that holds anything ends up in a draft, apart from a table's header. */
 export function readWishes(pasted: string, reader: Reader): Draft[] {
   if (sizeProblem(pasted)) return []
-  const text = pasted.replace(/\r\n?/g, "\n").replace(/^\ufeff/, "")
+  const text = pasted
+    .replace(/\r\n?/g, "\n")
+    .replace(/^\ufeff/, "")
+    .replace(CODE_FENCE, "")
   return (
     readCopiedList(text, reader) ??
     readTable(text, reader) ??

@@ -154,6 +154,7 @@ describe("a table", () => {
     `1\t12.50\tMug\t${ONE}\n2\t8\tBook\t${TWO}`,
     `Product link\tItem\tCost\n${ONE}\tMug\t12.5\n${TWO}\tBook\t8`,
     `\ufeffName,Price,URL\n"Mug","12.50",${ONE}\nName,Price,URL\nBook,8,${TWO}`,
+    `\`\`\`csv\nMug,12.50,${ONE}\nBook,8,${TWO}\n\`\`\``,
     `Mug,12.50,${ONE}\nBook,8,${TWO}`,
     `Geschenk;Preis;Link\nMug;12,50;${ONE}\nBook;8;${TWO}`,
     `| Gift | Price | Link |\n|---|---|---|\n| Mug | £12.50 | ${ONE} |\n| Book | £8 | ${TWO} |`,
@@ -171,6 +172,7 @@ describe("a table", () => {
       "Dune ¦ (about 20)",
       "? ¦ Total ¦ 1220 EUR",
     ])
+    expect(read("My list\nMug\t5\nBook\t8")[0]).toBe("? ¦ My list")
     expect(read('"Dune" hardback\t12\nMug\t5')).toEqual([
       '"Dune" hardback ¦ 12 GBP',
       "Mug ¦ 5 GBP",
