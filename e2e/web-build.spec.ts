@@ -24,7 +24,6 @@ async function visitSlowly(visit, person, path, options = {}) {
   return { page, release }
 }
 
-const isTakenOver = (page) => expect(page.locator("#first-page")).toHaveCount(0)
 const hasWorker = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller)
 
@@ -56,8 +55,17 @@ for (const colorScheme of ["light", "dark"]) {
     await field(page, "E-mail").pressSequentially("dora@straße")
     const before = await looks()
 
+    // At no moment may a key fall between the two fields.
+    await page.evaluate(() =>
+      new MutationObserver(() => {
+        if (!document.querySelector("#first-page"))
+          window.atTakeOver ??= `${document.activeElement.value}`
+      }).observe(document.body, { childList: true })
+    )
     release()
-    await isTakenOver(page)
+    await expect
+      .poll(() => page.evaluate(() => window.atTakeOver))
+      .toBe("dora@straße")
     await page.keyboard.type(".example")
     await expect(field(page, "E-mail")).toHaveValue("dora@straße.example")
     expect(await looks()).toEqual(before)

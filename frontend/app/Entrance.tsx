@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, type ReactElement } from "react"
 import { updateArrival, useArrival } from "@/api/auth/arrival"
 import { closeFirstPage } from "@/api/auth/first-page"
-import { useCredentials, type Credentials } from "@/api/auth/session-store"
+import { useCredentials } from "@/api/auth/session-store"
 import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
 import { useProfile } from "@/hooks/useProfile"
@@ -12,7 +12,7 @@ import { Navigator } from "./Navigator"
 const SignInScreen = later("SignInScreen")
 const NameScreen = later("NameScreen")
 
-function SignedIn({ credentials }: { credentials: Credentials }): ReactElement {
+function SignedIn(): ReactElement {
   const profile = useProfile()
   const { inviteCode, link } = useArrival()
   useLayoutEffect(() => void closeFirstPage(), [])
@@ -44,15 +44,11 @@ function SignedIn({ credentials }: { credentials: Credentials }): ReactElement {
       </Screen>
     )
   }
-  return <Navigator credentials={credentials} />
+  return <Navigator />
 }
 
 /** Sign-in, then a name, then the invite that brought the person, then the app. */
 export function Entrance(): ReactElement {
   const credentials = useCredentials()
-  return credentials ? (
-    <SignedIn key={credentials.token} credentials={credentials} />
-  ) : (
-    <SignInScreen />
-  )
+  return credentials ? <SignedIn key={credentials.token} /> : <SignInScreen />
 }

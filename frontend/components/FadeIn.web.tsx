@@ -3,7 +3,8 @@ import { StyleSheet, View, type ViewProps } from "react-native"
 
 /** A browser fades by itself, which spares a list the download of Reanimated. */
 export function FadeIn({ style, ...props }: ViewProps): ReactElement {
-  return <View {...props} style={[styles.entering, style]} />
+  const isStill = matchMedia("(prefers-reduced-motion: reduce)").matches
+  return <View {...props} style={[!isStill && styles.entering, style]} />
 }
 
 const styles = StyleSheet.create({

@@ -52,7 +52,6 @@ export function useEmailStep(): Editor<EmailForm> {
     const page = closeFirstPage()
     if (!page) return
     editor.form.setValue("email", page.email)
-    if (page.hadFocus) editor.form.setFocus("email")
     if (page.wasSubmitted) editor.submit()
   })
   useLayoutEffect(() => takeOver(), [])

@@ -3,7 +3,6 @@ import type { InvitePreview } from "@wishlist/contract"
 /** What a person did on the web's first page, which is plain HTML until the app arrives. */
 export type FirstPage = {
   email: string
-  hadFocus: boolean
   wasSubmitted: boolean
 }
 

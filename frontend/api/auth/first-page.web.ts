@@ -15,9 +15,11 @@ export function closeFirstPage(): FirstPage | null {
   const field = page.querySelector("input")!
   const left: FirstPage = {
     email: field.value,
-    hadFocus: document.activeElement === field,
     wasSubmitted: !!page.querySelector("[aria-busy=true]"),
   }
+  const hadFocus = document.activeElement === field
   page.remove()
+  // In this very task: the form's own setFocus waits for a timer, and keys pressed meanwhile are lost.
+  if (hadFocus) document.querySelector("input")?.focus()
   return left
 }

@@ -26,6 +26,12 @@ if (!isSignedIn)
     })
   )
 
+// Stored fonts are there before the first text. Others leave the line to the script first.
+const loadFonts = (): void =>
+  document.fonts.forEach((font) => void font.load().catch(() => {}))
+if (navigator.serviceWorker?.controller) loadFonts()
+else document.addEventListener("DOMContentLoaded", loadFonts)
+
 /** The button waits for the app, which then sends the form. Typing on takes that back. */
 function note(event: Event): void {
   const target = event.target as Element

@@ -126,8 +126,8 @@ export async function writeFirstPages(): Promise<void> {
     const head = [
       isInvite ? '<meta name="robots" content="noindex">' : "",
       isInvite ? previewCard(screen.greeting(invite)) : "",
-      script,
       fontFaces(screen.FONT_FILES),
+      script,
       `<style>${OWN_STYLES}${colors}</style>`,
     ]
     // The styles leave with the markup, so that they cannot outrank the app's own.
