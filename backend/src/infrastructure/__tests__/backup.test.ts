@@ -263,7 +263,9 @@ describe.skipIf(clusterUrl)("the embedded server's socket", () => {
       .listen(path.join(storage.path, "private/backup.sock"))
     onTestFinished(() => void dying.close())
     const wanted = newFile()
-    await expect(writeBackup(storage, wanted, log)).rejects.toThrow(/aborted/)
+    await expect(writeBackup(storage, wanted, log)).rejects.toThrow(
+      /server broke off/
+    )
     expect(fs.readdirSync(path.dirname(wanted))).toEqual([])
   })
 })

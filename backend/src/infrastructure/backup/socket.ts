@@ -3,6 +3,8 @@ import fs from "node:fs"
 import http from "node:http"
 import os from "node:os"
 import path from "node:path"
+import type { Writable } from "node:stream"
+import { pipeline } from "node:stream/promises"
 import type pg from "pg"
 import type { Logger } from "pino"
 import { dump } from "./dump"
@@ -69,18 +71,22 @@ export async function serveBackups(
   }
 }
 
-/** The lines of a backup, or nothing if no server listens in that folder. */
-export async function askRunningServer(
-  dataDir: string
-): Promise<http.IncomingMessage | undefined> {
-  if (!HAS_SOCKETS) return
+/** Writes the lines of a backup to `output`. False if no server listens in that folder. */
+export async function copyFromRunningServer(
+  dataDir: string,
+  output: Writable
+): Promise<boolean> {
+  if (!HAS_SOCKETS) return false
   try {
     const [response] = await atAddress(dataDir, (socketPath) =>
       once(http.get({ socketPath, agent: false }), "response")
     )
-    return response as http.IncomingMessage
+    await pipeline(response as http.IncomingMessage, output)
+    return true
   } catch (error) {
     const { code = "" } = error as NodeJS.ErrnoException
-    if (!["ENOENT", "ENOTDIR", "ECONNREFUSED"].includes(code)) throw error
+    if (["ENOENT", "ENOTDIR", "ECONNREFUSED"].includes(code)) return false
+    if (code !== "ECONNRESET") throw error
+    throw new Error("the running server broke off. Its log says why.")
   }
 }

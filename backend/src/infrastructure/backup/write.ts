@@ -9,7 +9,7 @@ import { publish } from "../database/flush"
 import { openEngine, type Storage } from "../database/open"
 import { dump } from "./dump"
 import { linesOf, type Contents, type Header } from "./format"
-import { askRunningServer } from "./socket"
+import { copyFromRunningServer } from "./socket"
 
 async function copyLines(
   storage: Storage,
@@ -17,8 +17,7 @@ async function copyLines(
   log: Logger
 ): Promise<void> {
   const isFolder = storage.kind === "folder"
-  const served = isFolder && (await askRunningServer(storage.path))
-  if (served) return pipeline(served, output)
+  if (isFolder && (await copyFromRunningServer(storage.path, output))) return
   const engine = await (isFolder
     ? openExistingFolder(storage.path, log)
     : openEngine(storage, log))
@@ -42,14 +41,12 @@ export async function writeBackup(
   // Most of it is photos in hexadecimal, where a search for repeats is time lost.
   const gzip = createGzip({ strategy: constants.Z_RLE, chunkSize: 1 << 18 })
   const written = pipeline(gzip, fs.createWriteStream(draft, { fd }))
-  const copied = copyLines(storage, gzip, log).catch((error: Error) => {
-    gzip.destroy(error)
-    throw error
-  })
+  const copied = copyLines(storage, gzip, log)
+  copied.catch((error: Error) => gzip.destroy(error))
   try {
     // Both have to end before the draft goes.
     await Promise.allSettled([written, copied])
-    await Promise.all([written, copied])
+    await Promise.all([copied, written])
     publish(draft, file)
   } finally {
     fs.rmSync(draft, { force: true })
