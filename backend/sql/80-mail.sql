@@ -45,10 +45,12 @@ language sql security definer set search_path from current as $$
   from taken t join due d using (profile_id) join profiles p on p.id = t.profile_id;
 $$;
 
+-- It never waits while it holds a row, so it cannot deadlock with a deletion.
 create function record_mail(profile uuid, entry_ids uuid[]) returns void
 language sql security definer set search_path from current as $$
-  update notifications set is_mailed = true where id = any (entry_ids);
   update mail_outbox set tries = 0, not_before = now() + interval '24 hours' where profile_id = profile;
+  update notifications set is_mailed = true
+  where id in (select id from notifications where id = any (entry_ids) for update skip locked);
 $$;
 
 create function stop_mail(token uuid) returns boolean

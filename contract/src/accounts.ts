@@ -21,7 +21,6 @@ export const codeRequestSchema = z.object({
   email: emailSchema,
   invite: pendingInviteSchema,
 })
-export type CodeRequest = z.infer<typeof codeRequestSchema>
 
 export const codeAnswerSchema = codeRequestSchema.extend({
   code: z
@@ -47,7 +46,7 @@ export const displayNameSchema = lineSchema(
 ).refine((name) => !LABELS.includes(name.toLowerCase()), "Choose another name")
 
 export const notificationSettingsSchema = z.object({
-  /** A gift that you reserved was changed or removed, or its list deleted. */
+  /** New lists and wishes, reminders, and changes to a gift that you reserved. */
   gifts: z.boolean(),
   /** New comments and chat messages. */
   conversations: z.boolean(),
