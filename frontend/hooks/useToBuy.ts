@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query"
 import type { ListDetail, ListSummary } from "@wishlist/contract"
 import { useMemo, useSyncExternalStore } from "react"
 import { shallow } from "zustand/shallow"
@@ -12,7 +13,9 @@ import { useOverview } from "./useOverview"
 let lastLists: ListDetail[] = []
 
 function watchCache(onChange: () => void): () => void {
-  return queryClient.getQueryCache().subscribe(onChange)
+  return queryClient
+    .getQueryCache()
+    .subscribe(notifyManager.batchCalls(onChange))
 }
 
 /** The same array for as long as no list changes. */

@@ -83,6 +83,11 @@ function expectAgreement(world) {
   if (detail && shown.has("toBuy")) expect(gift).toEqual(inToBuy(detail))
 }
 
+/** An event can arrive at any moment, and screens hear of it one render apart. */
+function agreement(world) {
+  return waitFor(() => expectAgreement(world), { timeout: 1000 })
+}
+
 async function settle() {
   do await act(() => sleep(15))
   while (line.pending > 0)
@@ -195,7 +200,7 @@ async function play(world, steps, afterSteps = () => {}) {
     for (const [name, n] of steps) {
       await STEPS[name](n)
       await settle()
-      expectAgreement(world)
+      await agreement(world)
     }
     afterSteps(views(world))
 
@@ -203,7 +208,7 @@ async function play(world, steps, afterSteps = () => {}) {
     connect(false)
     STEPS.open(7)
     await settle()
-    expectAgreement(world)
+    await agreement(world)
 
     // Back online, they come to agree with the server.
     line.release("replies")

@@ -63,7 +63,7 @@ test("an invite goes to the system's share menu", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({})
   await launch(anna, `list/${list.id}`)
   await press("Share")
-  await press("Send")
+  await press("Send invite")
   expect(share).toHaveBeenCalledWith({
     message: expect.stringContaining(`/join/${code}`),
   })
