@@ -44,6 +44,8 @@ async function textLostAtDoubleSize() {
   await new Promise((resolve) => setTimeout(resolve, 500))
 
   function isCut(node) {
+    // A field scrolls its own text.
+    if (node instanceof HTMLTextAreaElement) return false
     const box = node.getBoundingClientRect()
     if (
       node.scrollWidth > node.clientWidth + 1 ||

@@ -15,7 +15,6 @@ import {
 } from "react"
 import { useTheme } from "react-native-paper"
 import { useArrival } from "@/api/auth/arrival"
-import type { Credentials } from "@/api/auth/session-store"
 import { closeSheet } from "@/api/overlays"
 import type { AppTheme } from "@/constants/theme"
 import { later } from "./later"
@@ -70,9 +69,7 @@ function navigationTheme({ dark, tokens }: AppTheme): Theme {
   }
 }
 
-type NavigatorProps = { credentials?: Credentials }
-
-export function Navigator(_props: NavigatorProps): ReactElement {
+export function Navigator(): ReactElement {
   const theme = useTheme<AppTheme>()
   const [initialState] = useState(() =>
     stateForPath(useArrival.getState().path)
