@@ -12,7 +12,13 @@ import type { RowWindowProps } from "./RowWindow"
 const USUAL_HEIGHT = 88
 const SPARE_ROWS = 8
 
-const SCROLLER: CSSProperties = { flex: 1, minHeight: 0, overflowY: "auto" }
+const SCROLLER: CSSProperties = {
+  flex: 1,
+  minHeight: 0,
+  overflowY: "auto",
+  // Rows are then moved as one layer, and not painted again in each frame.
+  willChange: "scroll-position",
+}
 const CONTENT: CSSProperties = { position: "relative" }
 // Containment spares the browser a look at every row for each one that is added.
 const CELL: CSSProperties = {
