@@ -10,6 +10,12 @@ import type {
 
 export type ClaimResult = { isNew: boolean; claim: Claim }
 export type EventFields = { itemId?: string; item?: unknown }
+export type MailTurn = {
+  profileId: string
+  email: string
+  stopToken: string
+  entryIds: string[]
+}
 export type SummaryRow = ListHead & {
   role: Role
   itemCount: number
@@ -26,6 +32,7 @@ type JsonResults = {
   list_summaries: SummaryRow[]
   preview_invite: InvitePreview
   recall_request: { requestHash: string; ids: string[] } | null
+  take_mail_turns: MailTurn[]
 }
 
 export type JsonOf<Name> = Name extends keyof JsonResults

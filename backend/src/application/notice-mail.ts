@@ -1,4 +1,5 @@
 import { Refusal } from "../domain/refusal"
+import type { MailTurn } from "./json-results"
 import type { Mail, Services } from "./ports"
 
 export const STOP_MAIL_PATH = "/mail/stop"
@@ -6,13 +7,6 @@ export const STOP_MAIL_PATH = "/mail/stop"
 // Few enough that the slowest mail server is through before their turns end.
 const TURNS_AT_ONCE = 20
 const BEFORE_EVERY_ID = "00000000-0000-0000-0000-000000000000"
-
-type MailTurn = {
-  profileId: string
-  email: string
-  stopToken: string
-  entryIds: string[]
-}
 
 /** Says nothing of the entries, since a giver may share a mailbox with the owner. */
 function noticeMail(publicUrl: string, { email, stopToken }: MailTurn): Mail {
@@ -49,11 +43,11 @@ export async function mailUnreadNotices(
   let total = 0
   let after = BEFORE_EVERY_ID
   while (!stop?.aborted) {
-    const turns = (await services.database.call(
+    const turns = await services.database.call(
       "take_mail_turns",
       after,
       TURNS_AT_ONCE
-    )) as MailTurn[]
+    )
     const sent = await Promise.all(turns.map((turn) => wasSent(services, turn)))
     // Nobody is left, or the mail server is down and the rest can wait for the next round.
     if (!sent.includes(true)) break
