@@ -38,6 +38,12 @@ function obstacleTo(ticked: PreviewRow[]): string | undefined {
     return `A list holds at most ${LIMITS.wishesPerList} wishes. Leave out ${ticked.length - LIMITS.wishesPerList}.`
 }
 
+/** A child, so that its effects lift the guard before its parent's leave the screen. */
+function LeaveGuard({ hasChanges }: { hasChanges: boolean }): null {
+  useLeaveGuard(hasChanges)
+  return null
+}
+
 type PasteWishesProps = {
   listId: string
   isSuggestion?: boolean
@@ -79,7 +85,6 @@ export function PasteWishes({
     exit(navigation.goBack)
   })
   const isLocked = isInDoubt || editor.isSaving
-  useLeaveGuard(text.trim() !== "" && !isLeaving)
 
   return (
     <StackScreen
@@ -135,6 +140,7 @@ export function PasteWishes({
           />
         )}
       />
+      <LeaveGuard hasChanges={text.trim() !== "" && !isLeaving} />
       <BottomBar>
         <SubmitButton
           editor={editor}

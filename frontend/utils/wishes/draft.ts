@@ -42,7 +42,7 @@ const LABELS: Record<FieldName, RegExp> = {
 /** The field that a column's header or a line's label names. "Product link" is a link. */
 export function fieldNamed(label: string): FieldName | undefined {
   const words = label.replace(/[_*]/g, " ").trim().toLowerCase()
-  if (words.length > 24 || /\d/.test(words)) return
+  if (words.length > 24 || /\d|:./.test(words)) return
   return FIELDS.findLast((field) => LABELS[field].test(words))
 }
 

@@ -15,10 +15,6 @@ function readRow(
   columns: Column[],
   reader: Reader
 ): Draft {
-  // A line that was typed under the rows.
-  const [typed] = cells.length === 1 ? readLines(cells[0]!, reader) : []
-  if (typed) return { ...typed, line }
-
   const draft = blankDraft(line, reader)
   const cellOf = (field: Column["field"]): string =>
     cells[columns.findIndex((column) => column.field === field)] ?? ""
@@ -79,6 +75,14 @@ export function readTable(text: string, reader: Reader): Draft[] | null {
       setTitle(draft, cells.join(" "))
       return { ...draft, doubt: "Looks like a heading" }
     }),
-    ...rows.map((row) => readRow(row, columns, inUnit)),
+    ...rows.flatMap((row) =>
+      // A row without cells was typed under the table.
+      row.cells.length === 1
+        ? readLines(row.cells[0]!, reader).map((draft) => ({
+            ...draft,
+            line: row.line,
+          }))
+        : readRow(row, columns, inUnit)
+    ),
   ]
 }

@@ -1,5 +1,6 @@
 import { quantitySchema, readLink } from "@wishlist/contract"
 import { CURRENCIES } from "../money"
+import { isAmount } from "./columns"
 import {
   addNote,
   priorityOf,
@@ -18,8 +19,11 @@ export function setField(
   { locale }: Reader
 ): boolean {
   if (field === "title") setTitle(draft, text)
-  else if (field === "price") setPrice(draft, text, locale)
-  else if (field === "note") addNote(draft, text)
+  else if (field === "price") {
+    setPrice(draft, text, locale)
+    // Other words, as in "€12 on sale", are worth keeping.
+    if (draft.form.price && !isAmount(text)) addNote(draft, text)
+  } else if (field === "note") addNote(draft, text)
   else {
     const value = {
       url: () => readLink(text),
@@ -29,6 +33,7 @@ export function setField(
     }[field]()
     if (!value) return false
     Object.assign(draft.form, { [field]: value })
+    if (field === "url" && /\s/.test(text)) addNote(draft, text)
   }
   return true
 }

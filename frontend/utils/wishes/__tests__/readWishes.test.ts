@@ -1,4 +1,5 @@
 import { LIMITS } from "@wishlist/contract"
+import * as fc from "fast-check"
 import { readWishes, sizeProblem } from "../readWishes"
 
 const READER = { currency: "GBP", locale: "en-GB" }
@@ -214,4 +215,31 @@ test("a text far past a list's size is refused unread", () => {
   expect(sizeProblem("Mug\n".repeat(30_000))).toMatch(/at most 1000/)
   expect(sizeProblem(`Mug\n${"x".repeat(7000)}`)).toMatch(/Line 2/)
   expect(readWishes("Mug\n".repeat(30_000), READER)).toEqual([])
+})
+
+test("whatever stands around them, no pasted word is lost", () => {
+  const filler = fc.constantFrom(
+    ...'\n\n\t\t,;|"()[]:#*- ',
+    "- ",
+    "1. ",
+    "\r\n",
+    "€12",
+    "12,50",
+    "3 kr",
+    "Price: ",
+    "Note: ",
+    ` ${ONE} `
+  )
+  const pieces = fc.array(fc.array(filler, { maxLength: 4 }), { maxLength: 12 })
+  fc.assert(
+    fc.property(pieces, (gaps) => {
+      const words = gaps.map((_, index) => `word${"abcdefghijkl"[index]}`)
+      const text = gaps
+        .map((gap, index) => `${gap.join("")} ${words[index]} `)
+        .join("")
+      const kept = JSON.stringify(readWishes(text, READER))
+      expect(words.filter((word) => !kept.includes(word))).toEqual([])
+    }),
+    { seed: 20270106, numRuns: 1000 }
+  )
 })
