@@ -1,4 +1,5 @@
 import { once } from "node:events"
+import type { AddressInfo } from "node:net"
 import { simpleParser } from "mailparser"
 import { SMTPServer } from "smtp-server"
 
@@ -32,7 +33,7 @@ export async function startMailServer(options = {}) {
   // A client that hangs up is no fault of the test's.
   smtp.on("error", () => {})
   await once(smtp.listen(0, "127.0.0.1"), "listening")
-  const address = `127.0.0.1:${smtp.server.address().port}`
+  const address = `127.0.0.1:${(smtp.server.address() as AddressInfo).port}`
   return {
     mails,
     address,
@@ -42,7 +43,7 @@ export async function startMailServer(options = {}) {
     },
     codeFor: (email) =>
       /\d{6}/.exec(mails.findLast(({ to }) => to === email).text)[0],
-    close: () => new Promise((resolve) => smtp.close(resolve)),
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   }
 }
 
