@@ -14,6 +14,13 @@ const THREE = wishes("Mug", "Book", "Lamp")
 
 async function dragDownTwoRows(page, title) {
   const handle = row(page, title).getByTestId("drag-handle")
+  // Rows can be dragged once they have been measured, and are then placed absolutely.
+  const isPlaced = (element) => {
+    while (element && element.style.position !== "absolute")
+      element = element.parentElement
+    return element?.querySelectorAll("[data-testid=item]").length === 1
+  }
+  await expect.poll(() => handle.evaluate(isPlaced)).toBe(true)
   await handle.hover()
   const { x, y } = await handle.boundingBox()
   const touch = await page.context().newCDPSession(page)
