@@ -170,5 +170,8 @@ test("left alone, a server reminds a giver, mails that and sweeps", async () => 
   expect(await alone.sql("select kind from notifications")).toEqual([
     { kind: "reminder" },
   ])
-  expect(await alone.sql("select from sessions")).toEqual([])
+  // The round that mailed may have swept before the sessions ended.
+  await expect
+    .poll(() => alone.sql("select from sessions"), { timeout: 10_000 })
+    .toEqual([])
 })
