@@ -63,10 +63,13 @@ test("an invite goes to the system's share menu", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({})
   await launch(anna, `list/${list.id}`)
   await press("Share")
+  await screen.findByText(/^Valid until/)
   await press("Send invite")
-  expect(share).toHaveBeenCalledWith({
-    message: expect.stringContaining(`/join/${code}`),
-  })
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringContaining(`/join/${code}`),
+    })
+  )
 })
 
 test("a link that arrives while the app is open leads to Join", async () => {
