@@ -2,9 +2,7 @@ import { useState } from "react"
 import { showToast } from "@/api/overlays"
 import { hasCode, logIfUnexpected, messageOf } from "@/api/rest/api-error"
 import { createOnce, newKey, type Post } from "@/api/rest/idempotency"
-
-/** A reply can come between the halves of a double tap, so a write lasts at least this long. */
-const DOUBLE_TAP_MS = 400
+import { DOUBLE_TAP_MS } from "@/constants/layout"
 
 type Work = () => Promise<unknown>
 
@@ -40,6 +38,7 @@ function createWriter(onCount: (step: number) => void): Writer {
       onCount(1)
       await Promise.all([
         attempt(work),
+        // A reply can come between the halves of a double tap.
         new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
       ])
       underWay.delete(subject)
