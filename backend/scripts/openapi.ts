@@ -18,8 +18,9 @@ const MEDIA_TYPES = {
 }
 const BYTES = z.string().meta({ format: "binary" })
 
-// The contract's objects become the document's named components.
-for (const [name, schema] of Object.entries(contract)) {
+// The contract's objects become the document's named components. Module loaders differ in their order.
+for (const name of Object.keys(contract).sort()) {
+  const schema = contract[name as keyof typeof contract]
   if (schema instanceof z.ZodObject) {
     z.globalRegistry.add(schema, {
       id: name
