@@ -23,7 +23,6 @@ export const exchangeChangeSchema = newExchangeSchema.partial()
 export type ExchangeChange = z.infer<typeof exchangeChangeSchema>
 
 export const exchangeStateSchema = z.enum(["open", "drawn", "closed"])
-export type ExchangeState = z.infer<typeof exchangeStateSchema>
 
 export const exchangeSummarySchema = z.object({
   id: idSchema,
@@ -44,7 +43,6 @@ export const exchangeMemberSchema = personSchema.extend({
   /** They have linked a list. Only they and their giver learn which. */
   hasList: z.boolean(),
 })
-export type ExchangeMember = z.infer<typeof exchangeMemberSchema>
 
 export const exchangeSchema = exchangeSummarySchema.extend({
   /** In the order they joined. */

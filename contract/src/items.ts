@@ -95,7 +95,6 @@ export const giverItemDetailSchema = giverItemSchema.extend({
   /** The latest entries, oldest first. */
   history: z.array(historyEntrySchema),
 })
-export type GiverItemDetail = z.infer<typeof giverItemDetailSchema>
 
 export const itemDetailSchema = z.union([
   giverItemDetailSchema,

@@ -7,7 +7,7 @@ export type Intent = { keyHash: string; requestHash: string }
 
 type Creation<Reply> = {
   /** Returns the ids of what it made. With none, the key stays unused. */
-  create(tables: Tables, me: string): Promise<string[]>
+  create(tables: Tables): Promise<string[]>
   /** Also answers a replay, so that goes by today's policies. */
   read(tables: Tables, ids: string[]): Promise<Reply>
 }
@@ -18,15 +18,15 @@ export function createOnce<Reply>(
   intent: Intent | undefined,
   { create, read }: Creation<Reply>
 ): Promise<Reply> {
-  return caller.transaction(async (tables, me) => {
-    if (!intent) return read(tables, await create(tables, me))
+  return caller.transaction(async (tables) => {
+    if (!intent) return read(tables, await create(tables))
 
     const { keyHash, requestHash } = intent
     const earlier = await invoke(tables, "recall_request", keyHash)
     if (earlier?.requestHash === requestHash) return read(tables, earlier.ids)
     if (earlier) throw new KeyReused(earlier.ids[0]!)
 
-    const ids = await create(tables, me)
+    const ids = await create(tables)
     if (ids.length > 0)
       await invoke(tables, "remember_request", keyHash, requestHash, ids)
     return read(tables, ids)
