@@ -11,7 +11,6 @@ import { storeMyClaim } from "@/api/cache/updates"
 import { askFirst, showMenu, type MenuAction } from "@/api/overlays"
 import { hasCode } from "@/api/rest/api-error"
 import { api } from "@/api/rest/client"
-import { newKey } from "@/api/rest/idempotency"
 import { listQuery } from "@/api/rest/list-queries"
 import { myClaim, unitsLeft } from "@/utils/giftState"
 import { useWrite } from "./useWrite"
@@ -49,9 +48,9 @@ export function useClaimWriter(item: GiverItem): ClaimWriter {
   }
 
   return {
-    // A giver has one claim on an item, so no retry doubles it. A kept key would outlive a release.
+    // A giver has one claim on an item, so no retry doubles it, and a key would only slow it down.
     take: (body) =>
-      run(() => api.post("/items/{id}/claims", { path, body, key: newKey() })),
+      run(() => api.post("/items/{id}/claims", { path, body, key: null })),
     change: ({ id }, body) =>
       run(() => api.patch("/claims/{id}", { path: { id }, body })),
     release: ({ id }) =>

@@ -77,7 +77,7 @@ type Input = {
   path?: Record<string, string>
   query?: object
   body?: unknown
-  key?: string
+  key?: string | null
 }
 
 type Call<M extends Method> = <R extends RouteOf<M>>(

@@ -22,12 +22,12 @@ type BodyOf<Op> = Op extends { requestBody: { content: infer Content } }
     }
   : { body?: never }
 
-/** A route that creates cannot be called without its Idempotency-Key. */
+/** A route that creates needs its Idempotency-Key, or a null that says it is safe without. */
 type KeyOf<Op> = Op extends { parameters: { header?: infer Headers } }
   ? "idempotency-key" extends Lowercase<keyof NonNullable<Headers> & string>
     ? [NonNullable<Headers>] extends [never]
       ? { key?: string }
-      : { key: string }
+      : { key: string | null }
     : { key?: string }
   : never
 
