@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar"
 import type { ReactElement } from "react"
 import { useColorScheme } from "react-native"
 import { queryClient } from "@/api/cache/query-client"
-import { DARK_THEME, LIGHT_THEME } from "@/constants/theme"
+import { DARK, LIGHT } from "@/constants/colors"
 import { useStartup } from "@/hooks/useStartup"
 import { Entrance } from "./Entrance"
 import { FaultBoundary } from "./FaultBoundary"
@@ -13,12 +13,12 @@ import { Toast } from "./Toast"
 
 export function App(): ReactElement | null {
   const isReady = useStartup()
-  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME
+  const colors = useColorScheme() === "dark" ? DARK : LIGHT
   if (!isReady) return null
 
   return (
     <QueryClientProvider client={queryClient}>
-      <Frame theme={theme} overlay={<Sheet />}>
+      <Frame colors={colors} overlay={<Sheet />}>
         <StatusBar style="auto" />
         <FaultBoundary>
           <Entrance />

@@ -1,20 +1,12 @@
-import type { ComponentProps, ReactElement, ReactNode } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
-import { PaperProvider } from "react-native-paper"
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context"
-import { Icon } from "@/components/Icon"
-import type { IconName } from "@/constants/icons"
+import type { Colors } from "@/constants/colors"
 import { COLUMN_WIDTH } from "@/constants/layout"
-import type { AppTheme } from "@/constants/theme"
-
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
-  icon: ({ name, color, size }) => (
-    <Icon name={name as IconName} color={color} size={size} />
-  ),
-}
+import { ColorsContext } from "@/hooks/useColors"
 
 // Without a first guess, nothing is drawn until the insets have been measured.
 const METRICS = initialWindowMetrics ?? {
@@ -23,32 +15,32 @@ const METRICS = initialWindowMetrics ?? {
 }
 
 type FrameProps = {
-  theme: AppTheme
+  colors: Colors
   /** Covers the whole window. */
   overlay?: ReactNode
   children: ReactNode
 }
 
-/** The theme, and the column that every screen stands in. */
-export function Frame({ theme, overlay, children }: FrameProps): ReactElement {
+/** The colours, and the column that every screen stands in. */
+export function Frame({ colors, overlay, children }: FrameProps): ReactElement {
   const isWide = useWindowDimensions().width > COLUMN_WIDTH
   return (
     <SafeAreaProvider
       initialMetrics={METRICS}
-      style={{ backgroundColor: theme.tokens.ground }}
+      style={{ backgroundColor: colors.ground }}
     >
-      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <ColorsContext value={colors}>
         <View
           style={[
             styles.column,
             isWide && styles.framed,
-            { borderColor: theme.tokens.divider },
+            { borderColor: colors.divider },
           ]}
         >
           {children}
         </View>
         {overlay}
-      </PaperProvider>
+      </ColorsContext>
     </SafeAreaProvider>
   )
 }

@@ -5,7 +5,6 @@ import {
   useNavigationContainerRef,
   type Theme,
 } from "@react-navigation/native"
-import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import {
   useMemo,
   useRef,
@@ -13,19 +12,18 @@ import {
   type ComponentType,
   type ReactElement,
 } from "react"
-import { useTheme } from "react-native-paper"
 import { useArrival } from "@/api/auth/arrival"
 import { closeSheet } from "@/api/overlays"
-import type { AppTheme } from "@/constants/theme"
+import { DARK, type Colors } from "@/constants/colors"
+import { useColors } from "@/hooks/useColors"
 import { later } from "./later"
 import { LINKING, stateForPath } from "./linking"
 import { ListScreen } from "./lists/ListScreen"
 import { ReorderScreen } from "./lists/ReorderScreen"
+import { Stack } from "./navigators"
 import type { ScreenFor, StackRoutes } from "./routes"
-import { STACKING } from "./stacking"
+import { stackingRouter } from "./stackingRouter"
 import { Tabs } from "./Tabs"
-
-const Stack = createNativeStackNavigator<StackRoutes>()
 
 const SCREENS = {
   Tabs,
@@ -55,22 +53,22 @@ function idOf({ params }: { params?: object }): string | undefined {
   return params && "id" in params ? String(params.id) : undefined
 }
 
-function navigationTheme({ dark, tokens }: AppTheme): Theme {
+function navigationTheme(colors: Colors): Theme {
   return {
-    ...(dark ? DarkTheme : DefaultTheme),
+    ...(colors === DARK ? DarkTheme : DefaultTheme),
     colors: {
-      primary: tokens.accent,
-      background: tokens.ground,
-      card: tokens.surface,
-      text: tokens.text,
-      border: tokens.divider,
-      notification: tokens.danger,
+      primary: colors.accent,
+      background: colors.ground,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.danger,
     },
   }
 }
 
 export function Navigator(): ReactElement {
-  const theme = useTheme<AppTheme>()
+  const colors = useColors()
   const [initialState] = useState(() =>
     stateForPath(useArrival.getState().path)
   )
@@ -86,7 +84,7 @@ export function Navigator(): ReactElement {
 
   return (
     <NavigationContainer
-      theme={useMemo(() => navigationTheme(theme), [theme])}
+      theme={useMemo(() => navigationTheme(colors), [colors])}
       linking={LINKING}
       initialState={initialState}
       // A page's title would stay in the browser's history.
@@ -95,7 +93,11 @@ export function Navigator(): ReactElement {
       onReady={() => (shown.current = navigation.getCurrentRoute()?.key)}
       onStateChange={closeSheetOfLastScreen}
     >
-      <Stack.Navigator {...STACKING}>
+      <Stack.Navigator
+        UNSTABLE_router={stackingRouter}
+        // Each screen draws its own header.
+        screenOptions={{ headerShown: false }}
+      >
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}

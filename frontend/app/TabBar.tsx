@@ -1,18 +1,21 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Tappable } from "@/components/Tappable"
 import { Words } from "@/components/Words"
 import { useColors } from "@/hooks/useColors"
+
+type TabBarProps = Omit<BottomTabBarProps, "insets">
 
 /** The stock bar cuts large labels short, and reads icon glyphs into each tab's name. */
 export function TabBar({
   state,
   descriptors,
   navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+}: TabBarProps): ReactElement {
   const colors = useColors()
+  const insets = useSafeAreaInsets()
   const frame = {
     backgroundColor: colors.surface,
     borderTopColor: colors.divider,

@@ -1,7 +1,4 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions,
-} from "@react-navigation/bottom-tabs"
+import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 import { Icon } from "@/components/Icon"
 import type { IconName } from "@/constants/icons"
@@ -9,13 +6,10 @@ import { useInbox, usePushHandling } from "@/hooks/useInbox"
 import { ExchangesScreen } from "./exchanges/ExchangesScreen"
 import { InboxScreen } from "./inbox/InboxScreen"
 import { ListsScreen } from "./lists/ListsScreen"
-import type { TabRoutes } from "./routes"
+import { Tab } from "./navigators"
 import { SettingsScreen } from "./settings/SettingsScreen"
-import { STACKING } from "./stacking"
 import { TabBar } from "./TabBar"
 import { ToBuyScreen } from "./to-buy/ToBuyScreen"
-
-const Tab = createBottomTabNavigator<TabRoutes>()
 
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -33,7 +27,6 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={STACKING.screenLayout}
     >
       <Tab.Screen
         name="Lists"

@@ -2,7 +2,9 @@ import { useVirtualizer } from "@tanstack/react-virtual"
 import {
   useCallback,
   useDeferredValue,
+  useEffect,
   useRef,
+  useState,
   type CSSProperties,
   type ReactElement,
 } from "react"
@@ -27,20 +29,34 @@ const CELL: CSSProperties = {
   contain: "content",
 }
 
+function useIsPainted(): boolean {
+  const [isPainted, setIsPainted] = useState(false)
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setIsPainted(true))
+    return () => cancelAnimationFrame(frame)
+  }, [])
+  return isPainted
+}
+
 /** The web's FlatList draws all of its cells again for each new one, which a slow phone cannot keep up with. */
 export function RowWindow<Entry extends { id: string }>({
   entries,
   render,
 }: RowWindowProps<Entry>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null)
+  // The first screenful is painted in plain flow. Measuring it would draw it twice before that.
+  const isPainted = useIsPainted()
   // eslint-disable-next-line react-hooks/incompatible-library -- The React Compiler is not in use.
   const rows = useVirtualizer({
     count: entries.length,
     getItemKey: useCallback((index: number) => entries[index]!.id, [entries]),
-    getScrollElement: () => scroller.current,
+    getScrollElement: () => (isPainted ? scroller.current : null),
+    initialRect: {
+      width: window.innerWidth,
+      height: window.innerHeight - USUAL_HEIGHT,
+    },
     estimateSize: () => USUAL_HEIGHT,
-    // What is in view is painted first.
-    overscan: useDeferredValue(SPARE_ROWS, 0),
+    overscan: useDeferredValue(isPainted ? SPARE_ROWS : 0),
     paddingEnd: ADD_BUTTON_CLEARANCE,
     directDomUpdates: true,
     directDomUpdatesMode: "position",
@@ -52,9 +68,9 @@ export function RowWindow<Entry extends { id: string }>({
         {rows.getVirtualItems().map(({ key, index }) => (
           <div
             key={key}
-            ref={rows.measureElement}
+            ref={isPainted ? rows.measureElement : undefined}
             data-index={index}
-            style={CELL}
+            style={isPainted ? CELL : undefined}
           >
             {render(entries[index]!)}
           </div>

@@ -3,6 +3,7 @@ import { useController, type FieldValues, type Path } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import { TextInput, type TextInputProps } from "react-native-paper"
 import { RADIUS } from "@/constants/layout"
+import { paperTheme } from "@/constants/theme"
 import { useColors } from "@/hooks/useColors"
 import type { Editor } from "@/hooks/useEditor"
 import { Field } from "./Field"
@@ -46,6 +47,7 @@ export function TextField<Form extends FieldValues>({
     >
       <TextInput
         ref={ref}
+        theme={paperTheme(colors)}
         mode="outlined"
         dense
         aria-label={label}

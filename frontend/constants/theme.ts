@@ -2,48 +2,31 @@ import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper"
 import { DARK, LIGHT, type Colors } from "./colors"
 import { REGULAR } from "./fonts"
 
-export type AppTheme = MD3Theme & { tokens: Colors }
-
 const fonts = configureFonts({ config: { ...REGULAR, letterSpacing: 0 } })
 
 // Paper's Babel plugin cannot import its dark theme without all of its components.
-function themeFrom(tokens: Colors, dark: boolean): AppTheme {
-  const { surface } = tokens
+function themeFrom(colors: Colors): MD3Theme {
   return {
     ...DefaultTheme,
-    dark,
+    dark: colors === DARK,
     fonts,
-    tokens,
     colors: {
       ...DefaultTheme.colors,
-      primary: tokens.accent,
-      onPrimary: tokens.onAccent,
-      primaryContainer: tokens.accentSoft,
-      onPrimaryContainer: tokens.accent,
-      secondary: tokens.accent,
-      secondaryContainer: tokens.accentSoft,
-      onSecondaryContainer: tokens.accent,
-      background: tokens.ground,
-      onBackground: tokens.text,
-      surface,
-      onSurface: tokens.text,
-      surfaceVariant: tokens.neutralSoft,
-      onSurfaceVariant: tokens.muted,
-      outline: tokens.outline,
-      outlineVariant: tokens.divider,
-      error: tokens.danger,
-      backdrop: tokens.scrim,
-      elevation: {
-        level0: "transparent",
-        level1: surface,
-        level2: surface,
-        level3: surface,
-        level4: surface,
-        level5: surface,
-      },
+      primary: colors.accent,
+      background: colors.ground,
+      surface: colors.surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.neutralSoft,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      error: colors.danger,
     },
   }
 }
 
-export const LIGHT_THEME = themeFrom(LIGHT, false)
-export const DARK_THEME = themeFrom(DARK, true)
+const THEMES = new Map([LIGHT, DARK].map((set) => [set, themeFrom(set)]))
+
+/** For Paper's inputs. They get it themselves, so that a list paints without Paper. */
+export function paperTheme(colors: Colors): MD3Theme {
+  return THEMES.get(colors)!
+}

@@ -1,7 +1,8 @@
-import { useTheme } from "react-native-paper"
-import type { Colors } from "@/constants/colors"
-import type { AppTheme } from "@/constants/theme"
+import { createContext, use } from "react"
+import { LIGHT, type Colors } from "@/constants/colors"
+
+export const ColorsContext = createContext(LIGHT)
 
 export function useColors(): Colors {
-  return useTheme<AppTheme>().tokens
+  return use(ColorsContext)
 }

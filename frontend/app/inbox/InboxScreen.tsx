@@ -1,9 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native"
 import { useCallback, type ReactElement } from "react"
-import { FlatList } from "react-native"
 import { LOCALE } from "@/api/device/locale"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
+import { ItemList } from "@/components/ItemList"
 import { Loaded } from "@/components/Loaded"
 import { Pill } from "@/components/Pill"
 import { Row } from "@/components/Row"
@@ -38,10 +38,9 @@ export function InboxScreen(): ReactElement {
     >
       <Loaded query={query}>
         {(inbox) => (
-          <FlatList
-            data={inbox}
-            initialNumToRender={14}
-            renderItem={({ item: entry }) => {
+          <ItemList
+            items={inbox}
+            renderRow={(entry) => {
               const { icon, headline, place, advice } = describeEntry(entry)
               return (
                 <Row

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ListSummary } from "@wishlist/contract"
 import type { ReactElement } from "react"
-import { FlatList } from "react-native"
 import { LOCALE } from "@/api/device/locale"
 import { Block } from "@/components/Block"
 import { EmptyState } from "@/components/EmptyState"
+import { ItemList } from "@/components/ItemList"
 import { Loaded } from "@/components/Loaded"
 import { Row } from "@/components/Row"
 import { Screen } from "@/components/Screen"
@@ -50,15 +50,13 @@ function NothingYet({ lists }: { lists: ListSummary[] }): ReactElement | null {
 function Gifts({ gifts, nothingYetFor }: ToBuy): ReactElement {
   const people = byRecipient(gifts)
   const rows = people.flatMap((person) =>
-    person.gifts.map((gift) => ({ gift, person }))
+    person.gifts.map((gift) => ({ id: gift.id, gift, person }))
   )
   const inAll = people.length > 1 && describeTotals(gifts, LOCALE)
   return (
-    <FlatList
-      data={rows}
-      initialNumToRender={14}
-      keyExtractor={({ gift }) => gift.id}
-      renderItem={({ item: { gift, person } }) => (
+    <ItemList
+      items={rows}
+      renderRow={({ gift, person }) => (
         <>
           {gift === person.gifts[0] && <RecipientHeading {...person} />}
           <ClaimRow gift={gift} namesList={person.lists.length > 1} />
@@ -69,7 +67,7 @@ function Gifts({ gifts, nothingYetFor }: ToBuy): ReactElement {
           <Block>
             <Words kind="title">{`In all: ${inAll}`}</Words>
           </Block>
-        ) : null
+        ) : undefined
       }
       ListEmptyComponent={
         <EmptyState

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
 import { Frame } from "@/app/Frame"
 import { EmailForm } from "@/app/sign-in/EmailForm"
-import { DARK_THEME, LIGHT_THEME } from "@/constants/theme"
+import { DARK, LIGHT } from "@/constants/colors"
 
 // Runs in Node, bundled by first-page.ts.
 
@@ -25,9 +25,9 @@ function FirstScreen({ invite }: { invite: Invite }): ReactElement {
 }
 
 export function render(invite: Invite): Record<"light" | "dark", string> {
-  const [light, dark] = [LIGHT_THEME, DARK_THEME].map((theme) =>
+  const [light, dark] = [LIGHT, DARK].map((colors) =>
     renderToStaticMarkup(
-      <Frame theme={theme}>
+      <Frame colors={colors}>
         <FirstScreen invite={invite} />
       </Frame>
     )

@@ -5,7 +5,7 @@ const ENTRY = "index.ts"
 
 /** A list paints without these. */
 const HEAVY =
-  /^(zod|react-hook-form|@hookform\/|react-native-(reanimated|worklets|sortables|gesture-handler)|expo-(auth-session|image-picker|image-manipulator))/
+  /^(zod|react-hook-form|@hookform\/|@react-navigation\/(native-stack|bottom-tabs)|react-native-(paper|reanimated|worklets|sortables|gesture-handler)|expo-(auth-session|image-picker|image-manipulator))/
 
 /** Each module that `root` needs at once, with the imports that lead to it. */
 function reach({ inputs }: Metafile, root: string): Map<string, string[]> {

@@ -11,7 +11,7 @@ import {
 } from "@/app/__tests__/support/phone"
 import { FaultBoundary } from "@/app/FaultBoundary"
 import { Frame } from "@/app/Frame"
-import { LIGHT_THEME } from "@/constants/theme"
+import { LIGHT } from "@/constants/colors"
 
 afterEach(() => jest.restoreAllMocks())
 
@@ -50,7 +50,7 @@ test("a screen that throws is logged, and leaves a way to go on", () => {
     throw mistake
   }
   render(
-    <Frame theme={LIGHT_THEME}>
+    <Frame colors={LIGHT}>
       <FaultBoundary>
         <Broken />
       </FaultBoundary>
