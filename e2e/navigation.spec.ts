@@ -120,3 +120,27 @@ test("a title of 80 characters leaves the screen to the list", async ({
   const { height } = await heading(page, title).boundingBox()
   expect(height).toBeLessThan(50)
 })
+
+test("a list's first rows stay put once they are measured, and the rest follow", async ({
+  server,
+  visit,
+}) => {
+  const wishes = MANY.map(({ title }, n) => ({
+    title: n % 3 ? title : `${title}, ${"in a very long line ".repeat(4)}`,
+  }))
+  const { anna, list } = await family(server, wishes)
+  const page = await visit(anna, `/list/${list.id}`, {
+    prepare: (page) =>
+      page.addInitScript(() => {
+        window.tops = new Set()
+        requestAnimationFrame(function look() {
+          const fifth = document.querySelectorAll("[data-testid=item]")[4]
+          if (fifth) window.tops.add(fifth.getBoundingClientRect().top)
+          requestAnimationFrame(look)
+        })
+      }),
+  })
+  await expect(row(page, "Wish 14")).toBeAttached()
+  await expect(row(page, "Wish 10")).toBeInViewport()
+  expect(await page.evaluate(() => [...window.tops])).toHaveLength(1)
+})
