@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { freePort } from "../backend/src/__tests__/support/cluster"
+import { freePort } from "../backend/src/__tests__/support/port"
 import { picture } from "../backend/src/__tests__/support/photos"
 import { startProvider } from "../backend/src/__tests__/support/provider"
 import {

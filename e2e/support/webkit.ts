@@ -1,17 +1,9 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
-import { createServer } from "node:net"
 import { expect } from "@playwright/test"
+import { freePort } from "../../backend/src/__tests__/support/port"
 
 // Playwright drives only its own build of WebKit. Debian's speaks WebDriver.
-
-async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1")
-  await once(probe, "listening")
-  const { port } = probe.address()
-  await once(probe.close(), "close")
-  return port
-}
 
 /** Tries again until it works, since WebDriver does not wait for a page to settle. */
 async function eventually(step) {

@@ -6,7 +6,8 @@ import path from "node:path"
 import { brotliCompressSync, constants, gzipSync } from "node:zlib"
 import { PGlite } from "@electric-sql/pglite"
 import { findPostgres } from "../../../../scripts/programs.mjs"
-import { createDatabase, freePort, startCluster } from "../support/cluster"
+import { createDatabase, startCluster } from "../support/cluster"
+import { freePort } from "../support/port"
 import {
   cleanUp,
   runCommand,

@@ -1,20 +1,11 @@
 import { execFileSync } from "node:child_process"
 import { randomUUID } from "node:crypto"
-import { once } from "node:events"
 import fs from "node:fs"
-import net from "node:net"
 import os from "node:os"
 import path from "node:path"
 import pg from "pg"
 import { findPostgres } from "../../../../scripts/programs.mjs"
-
-export async function freePort() {
-  const probe = net.createServer()
-  await once(probe.listen(0, "127.0.0.1"), "listening")
-  const { port } = probe.address() as net.AddressInfo
-  await new Promise((resolve) => probe.close(resolve))
-  return port
-}
+import { freePort } from "./port"
 
 export async function runSql(url, text, values = []) {
   const client = new pg.Client(url)

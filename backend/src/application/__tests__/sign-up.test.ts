@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from "vitest"
 import { clientFor, shareList, signIn } from "../../__tests__/support/client"
-import { freePort } from "../../__tests__/support/cluster"
+import { freePort } from "../../__tests__/support/port"
 import { linkIn } from "../../__tests__/support/mail"
 import { startProvider } from "../../__tests__/support/provider"
 import { startTestServer } from "../../__tests__/support/server"

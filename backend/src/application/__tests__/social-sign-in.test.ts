@@ -2,7 +2,7 @@ import { generateKeyPair, UnsecuredJWT } from "jose"
 import { pino } from "pino"
 import { afterAll, beforeAll, expect, test } from "vitest"
 import { clientFor, signUp } from "../../__tests__/support/client"
-import { freePort } from "../../__tests__/support/cluster"
+import { freePort } from "../../__tests__/support/port"
 import { startProvider } from "../../__tests__/support/provider"
 import { startTestServer } from "../../__tests__/support/server"
 

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest"
 import { signIn } from "../../__tests__/support/client"
-import { freePort } from "../../__tests__/support/cluster"
+import { freePort } from "../../__tests__/support/port"
 import {
   cleanUp,
   runCommand,

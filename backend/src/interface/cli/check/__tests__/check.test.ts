@@ -3,12 +3,9 @@ import fs from "node:fs"
 import http from "node:http"
 import path from "node:path"
 import { afterAll, expect, inject, onTestFinished, test, vi } from "vitest"
-import {
-  createDatabase,
-  freePort,
-  runSql,
-} from "../../../../__tests__/support/cluster"
+import { createDatabase, runSql } from "../../../../__tests__/support/cluster"
 import { startMailServer } from "../../../../__tests__/support/mail"
+import { freePort } from "../../../../__tests__/support/port"
 import {
   cleanUp,
   runCommand,
